@@ -1,0 +1,103 @@
+"""The photo files on disk.
+
+    staging/<installId>.<photoId>.<attempt>.jpg    an upload in progress
+    photos/<installId>/<photoId>.<attempt>.jpg     a complete, validated upload
+
+Each attempt has its own file name, so no request overwrites another's file, and each name
+contains its ids, so a delete also finds the files of attempts that crashed.
+
+Every method blocks; call it in a worker thread.
+"""
+
+import os
+import secrets
+import shutil
+import tempfile
+from contextlib import suppress
+from dataclasses import dataclass
+from pathlib import Path
+from uuid import UUID
+
+from app.errors import ApiError, ErrorCode
+
+
+@dataclass(frozen=True)
+class StagedFile:
+    path: Path
+    destination: Path
+
+
+class PhotoStorage:
+    def __init__(self, root_directory: Path, min_free_bytes: int) -> None:
+        self.staging_directory = root_directory / "staging"
+        self.photos_directory = root_directory / "photos"
+        self._root_directory = root_directory
+        self._min_free_bytes = min_free_bytes
+
+    def create_directories(self) -> None:
+        for directory in (self.staging_directory, self.photos_directory):
+            directory.mkdir(mode=0o700, exist_ok=True)
+        sync_to_disk(self._root_directory)
+
+    def check_writable(self) -> None:
+        self._check_free_space()
+        for directory in (self.staging_directory, self.photos_directory):
+            with tempfile.TemporaryFile(dir=directory) as file:
+                file.write(b"health")
+
+    def get_install_directory(self, install_id: UUID) -> Path:
+        return self.photos_directory / str(install_id)
+
+    def allocate_staged_file(self, install_id: UUID, photo_id: UUID) -> StagedFile:
+        """Choose the paths of a new attempt, unless free space is below `min_free_bytes`."""
+        self._check_free_space()
+        file_name = f"{photo_id}.{secrets.token_hex(8)}.jpg"
+        return StagedFile(
+            path=self.staging_directory / f"{install_id}.{file_name}",
+            destination=self.get_install_directory(install_id) / file_name,
+        )
+
+    def publish_file(self, staged_file: StagedFile) -> None:
+        """Durably move a synced file to its destination. The caller holds the install's lock."""
+        install_directory = staged_file.destination.parent
+        install_directory.mkdir(exist_ok=True)
+        staged_file.path.rename(staged_file.destination)
+        sync_to_disk(install_directory)
+        sync_to_disk(self.photos_directory)
+
+    def delete_photo_files(self, install_id: UUID, photo_id: UUID) -> None:
+        _delete_files_by_prefix(self.staging_directory, f"{install_id}.{photo_id}.")
+        _delete_files_by_prefix(self.get_install_directory(install_id), f"{photo_id}.")
+
+    def delete_install_files(self, install_id: UUID) -> None:
+        install_directory = self.get_install_directory(install_id)
+        _delete_files_by_prefix(self.staging_directory, f"{install_id}.")
+        # Unlike `shutil.rmtree`, this tolerates a concurrent delete of the same install.
+        _delete_files_by_prefix(install_directory, prefix="")
+        with suppress(FileNotFoundError):
+            install_directory.rmdir()
+        sync_to_disk(self.photos_directory)
+
+    def _check_free_space(self) -> None:
+        if shutil.disk_usage(self._root_directory).free < self._min_free_bytes:
+            raise ApiError(ErrorCode.STORAGE_FULL)
+
+
+def sync_to_disk(path: Path) -> None:
+    """Call fsync on a file or directory."""
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
+
+
+def _delete_files_by_prefix(directory: Path, prefix: str) -> None:
+    # `directory` is absent if the install has no photo or a concurrent request deleted it.
+    # `iterdir` raises on a permission error, which `glob` would report as no match.
+    with suppress(FileNotFoundError):
+        paths = [path for path in directory.iterdir() if path.name.startswith(prefix)]
+        for path in paths:
+            path.unlink(missing_ok=True)
+        if paths:
+            sync_to_disk(directory)
