@@ -34,7 +34,6 @@ import topicLuggage from './images/topics/luggage.webp';
 import topicMagnifyingGlassTiltedLeft from './images/topics/magnifying-glass-tilted-left.webp';
 import topicMemo from './images/topics/memo.webp';
 import topicMicrobe from './images/topics/microbe.webp';
-import topicMusicalNotes from './images/topics/musical-notes.webp';
 import topicPill from './images/topics/pill.webp';
 import topicRunningShoe from './images/topics/running-shoe.webp';
 import topicSeedling from './images/topics/seedling.webp';
@@ -53,6 +52,7 @@ import topicTestTube from './images/topics/test-tube.webp';
 import topicThermometer from './images/topics/thermometer.webp';
 import topicToothbrush from './images/topics/toothbrush.webp';
 import topicTulip from './images/topics/tulip.webp';
+import topicUmbrella from './images/topics/umbrella.webp';
 import topicWaterWave from './images/topics/water-wave.webp';
 
 /** Covers and topic icons, keyed by the `image` and `icon` values in articles.json. */
@@ -91,7 +91,6 @@ export const articleImages: Record<string, ImageSourcePropType> = {
   'topics/magnifying-glass-tilted-left': topicMagnifyingGlassTiltedLeft,
   'topics/memo': topicMemo,
   'topics/microbe': topicMicrobe,
-  'topics/musical-notes': topicMusicalNotes,
   'topics/pill': topicPill,
   'topics/running-shoe': topicRunningShoe,
   'topics/seedling': topicSeedling,
@@ -110,5 +109,6 @@ export const articleImages: Record<string, ImageSourcePropType> = {
   'topics/thermometer': topicThermometer,
   'topics/toothbrush': topicToothbrush,
   'topics/tulip': topicTulip,
+  'topics/umbrella': topicUmbrella,
   'topics/water-wave': topicWaterWave,
 };
