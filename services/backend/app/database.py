@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import (
 )
 
 CONNECTION_TIMEOUT_SECONDS = 5
+POOL_SIZE = 10
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -22,7 +23,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
         parse_database_url(database_url),
         connect_args={"connect_timeout": CONNECTION_TIMEOUT_SECONDS},
-        pool_size=10,
+        pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=CONNECTION_TIMEOUT_SECONDS,
         pool_pre_ping=True,

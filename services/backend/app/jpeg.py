@@ -3,7 +3,8 @@
 import mmap
 from pathlib import Path
 
-from PIL import Image
+from PIL.Image import DecompressionBombError
+from PIL.JpegImagePlugin import JpegImageFile
 
 END_OF_IMAGE_MARKER = b"\xff\xd9"
 
@@ -16,13 +17,12 @@ def is_complete_jpeg(path: Path) -> bool:
     """
     with path.open("rb") as file:
         try:
-            # Pillow reads up to the first scan. Its JPEG plugin also opens MPO files.
-            with Image.open(file, formats=["JPEG"]):
-                scan_offset = file.tell()
-        except (OSError, ValueError, Image.DecompressionBombError) as error:
-            # Pillow's format errors have no errno; a failed read does, and is not the client's.
+            # This stops at the first scan, whereas `Image.open` rewinds a multi-picture JPEG.
+            JpegImageFile(file)
+        except (OSError, SyntaxError, ValueError, DecompressionBombError) as error:
+            # Pillow's format errors have no errno. A failed read has one, and is transient.
             if isinstance(error, OSError) and error.errno is not None:
                 raise
             return False
         with mmap.mmap(file.fileno(), 0, access=mmap.ACCESS_READ) as content:
-            return content.rfind(END_OF_IMAGE_MARKER, scan_offset) != -1
+            return content.rfind(END_OF_IMAGE_MARKER, file.tell()) != -1

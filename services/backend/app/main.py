@@ -6,6 +6,7 @@ from datetime import UTC
 from functools import partial
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from apscheduler.triggers.cron import CronTrigger
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
@@ -20,10 +21,11 @@ from app.photos import PhotoService
 from app.settings import Settings
 from app.storage import PhotoStorage
 
+CLEANUP_TRIGGER = CronTrigger(hour=3, jitter=3600, timezone=UTC)
+
 
 def create_app(settings: Settings | None = None) -> FastAPI:
     settings = settings or Settings()
-    configure_logging()
     app = FastAPI(
         title="Tenmoons photo server",
         version="1.0.0",
@@ -53,6 +55,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
 async def _provide_services(
     settings: Settings, _app: FastAPI
 ) -> AsyncIterator[dict[str, Services]]:
+    # Not in `create_app`: `uvicorn.run(app)` resets the loggers after the app is created.
+    configure_logging()
     engine = create_database_engine(settings.database_url)
     sessions = SessionFactory(engine, expire_on_commit=False)
     storage = PhotoStorage(settings.storage_directory, settings.min_free_bytes)
@@ -61,7 +65,7 @@ async def _provide_services(
 
     scheduler = AsyncIOScheduler(timezone=UTC)
     scheduler.add_job(
-        run_cleanup_job, "cron", (sessions, storage), hour=3, jitter=3600, misfire_grace_time=None
+        run_cleanup_job, CLEANUP_TRIGGER, (sessions, storage), misfire_grace_time=None
     )
     scheduler.start()
     try:

@@ -20,7 +20,7 @@ from app.schemas import MAX_CAPTION_LENGTH, PhotoMetadata
 MAX_PHOTO_BYTES = 15 * 1024 * 1024
 MAX_TEXT_FIELD_BYTES = 8 * 1024
 MAX_BODY_BYTES = MAX_PHOTO_BYTES + 64 * 1024
-WRITE_BUFFER_BYTES = 1024 * 1024
+WRITE_BUFFER_BYTES = 512 * 1024
 FILE_FIELD = "file"
 FIELD_SCHEMAS = {
     FILE_FIELD: {"type": "string", "format": "binary", "description": "A JPEG of at most 15 MiB."},

@@ -9,7 +9,7 @@ from collections.abc import Awaitable, Callable, Sequence
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -27,6 +27,19 @@ from app.models import Photo, PhotoTombstone
 from app.multipart import ReceivedUpload
 from app.settings import Settings
 from app.storage import PhotoStorage, StagedFile, sync_to_disk
+
+# One statement instead of three, to limit the CPU time and the lock time of an upload.
+UPLOAD_STATE_QUERY = select(
+    exists()
+    .where(
+        PhotoTombstone.install_id == bindparam("install_id"),
+        PhotoTombstone.photo_id == bindparam("photo_id"),
+    )
+    .label("is_deleted"),
+    func.bool_or(Photo.id == bindparam("photo_id")).label("is_stored"),
+    func.count(Photo.id).label("photo_count"),
+    func.coalesce(func.sum(Photo.size_bytes), 0).label("used_bytes"),
+).where(Photo.install_id == bindparam("install_id"))
 
 
 class PhotoService:
@@ -118,12 +131,21 @@ class PhotoService:
         async with self._sessions.begin() as session:
             install = await lock_install(session, credentials)
             reject_deleted_install(install)
-            await _reject_deleted_photo(session, install.id, photo_id)
-            if await session.get(Photo, (install.id, photo_id)) is not None:
+            result = await session.execute(
+                UPLOAD_STATE_QUERY, {"install_id": install.id, "photo_id": photo_id}
+            )
+            state = result.one()
+            if state.is_deleted:
+                raise ApiError(ErrorCode.PHOTO_DELETED)
+            if state.is_stored:
                 return
-            await self._check_quota(session, install.id, upload.size_bytes)
-            await session.execute(
-                insert(Photo).values(
+            if (
+                state.photo_count >= self._settings.max_photos_per_install
+                or state.used_bytes + upload.size_bytes > self._settings.max_bytes_per_install
+            ):
+                raise ApiError(ErrorCode.QUOTA_EXCEEDED)
+            session.add(
+                Photo(
                     install_id=install.id,
                     id=photo_id,
                     file_name=staged_file.destination.name,
@@ -132,20 +154,8 @@ class PhotoService:
                     taken_at=upload.metadata.taken_at,
                 )
             )
+            await session.flush()
             await asyncio.to_thread(self._storage.publish_file, staged_file)
-
-    async def _check_quota(self, session: AsyncSession, install_id: UUID, size_bytes: int) -> None:
-        usage = await session.execute(
-            select(func.count(), func.coalesce(func.sum(Photo.size_bytes), 0)).where(
-                Photo.install_id == install_id
-            )
-        )
-        photo_count, used_bytes = usage.one()
-        if (
-            photo_count >= self._settings.max_photos_per_install
-            or used_bytes + size_bytes > self._settings.max_bytes_per_install
-        ):
-            raise ApiError(ErrorCode.QUOTA_EXCEEDED)
 
 
 def _validate_and_sync(path: Path) -> None:

@@ -4,7 +4,7 @@ from datetime import date
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import BaseModel, ConfigDict, Field
+from pydantic import BaseModel, ConfigDict, Field, field_validator
 from pydantic.alias_generators import to_camel
 
 from app.errors import ErrorCode
@@ -25,6 +25,12 @@ class PhotoMetadata(ApiModel):
         Field(max_length=MAX_CAPTION_LENGTH, pattern=r"^[^\x00]*$"),
     ] = None
     taken_at: date | None = None
+
+    @field_validator("taken_at", mode="before")
+    @classmethod
+    def parse_iso_date(cls, value: bytes) -> date:
+        # Pydantic alone would also accept a Unix timestamp.
+        return date.fromisoformat(value.decode())
 
 
 class UploadResult(ApiModel):

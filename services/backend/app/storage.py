@@ -66,17 +66,20 @@ class PhotoStorage:
         sync_to_disk(self.photos_directory)
 
     def delete_photo_files(self, install_id: UUID, photo_id: UUID) -> None:
-        _delete_files_by_prefix(self.staging_directory, f"{install_id}.{photo_id}.")
-        _delete_files_by_prefix(self.get_install_directory(install_id), f"{photo_id}.")
+        self._delete_files(install_id, name_prefix=f"{photo_id}.")
 
     def delete_install_files(self, install_id: UUID) -> None:
-        install_directory = self.get_install_directory(install_id)
-        _delete_files_by_prefix(self.staging_directory, f"{install_id}.")
         # Unlike `shutil.rmtree`, this tolerates a concurrent delete of the same install.
-        _delete_files_by_prefix(install_directory, prefix="")
+        self._delete_files(install_id, name_prefix="")
         with suppress(FileNotFoundError):
-            install_directory.rmdir()
-        sync_to_disk(self.photos_directory)
+            self.get_install_directory(install_id).rmdir()
+
+    def _delete_files(self, install_id: UUID, name_prefix: str) -> None:
+        # This raises if the volume is missing, so such a delete is not acknowledged.
+        _delete_files_by_prefix(self.staging_directory, f"{install_id}.{name_prefix}")
+        # The directory is absent if the install has no photo or was deleted.
+        with suppress(FileNotFoundError):
+            _delete_files_by_prefix(self.get_install_directory(install_id), name_prefix)
 
     def _check_free_space(self) -> None:
         if shutil.disk_usage(self._root_directory).free < self._min_free_bytes:
@@ -93,11 +96,8 @@ def sync_to_disk(path: Path) -> None:
 
 
 def _delete_files_by_prefix(directory: Path, prefix: str) -> None:
-    # `directory` is absent if the install has no photo or a concurrent request deleted it.
-    # `iterdir` raises on a permission error, which `glob` would report as no match.
-    with suppress(FileNotFoundError):
-        paths = [path for path in directory.iterdir() if path.name.startswith(prefix)]
-        for path in paths:
+    # `iterdir` raises on an unreadable directory, which `glob` would report as no match.
+    for path in directory.iterdir():
+        if path.name.startswith(prefix):
             path.unlink(missing_ok=True)
-        if paths:
-            sync_to_disk(directory)
+    sync_to_disk(directory)
