@@ -29,6 +29,7 @@ import topicHotPepper from './images/topics/hot-pepper.webp';
 import topicHourglassNotDone from './images/topics/hourglass-not-done.webp';
 import topicHouseWithGarden from './images/topics/house-with-garden.webp';
 import topicLemon from './images/topics/lemon.webp';
+import topicLightBulb from './images/topics/light-bulb.webp';
 import topicLotus from './images/topics/lotus.webp';
 import topicLuggage from './images/topics/luggage.webp';
 import topicMagnifyingGlassTiltedLeft from './images/topics/magnifying-glass-tilted-left.webp';
@@ -47,6 +48,7 @@ import topicStopwatch from './images/topics/stopwatch.webp';
 import topicSunBehindCloud from './images/topics/sun-behind-cloud.webp';
 import topicSunBehindRainCloud from './images/topics/sun-behind-rain-cloud.webp';
 import topicSunrise from './images/topics/sunrise.webp';
+import topicTeddyBear from './images/topics/teddy-bear.webp';
 import topicTelephoneReceiver from './images/topics/telephone-receiver.webp';
 import topicTestTube from './images/topics/test-tube.webp';
 import topicThermometer from './images/topics/thermometer.webp';
@@ -55,7 +57,7 @@ import topicTulip from './images/topics/tulip.webp';
 import topicUmbrella from './images/topics/umbrella.webp';
 import topicWaterWave from './images/topics/water-wave.webp';
 
-/** Covers and topic icons, keyed by the `image` and `icon` values in articles.json. */
+/** Covers and topic icons, keyed by the `image` and `icon` values in articles.json and by shelves.ts. */
 export const articleImages: Record<string, ImageSourcePropType> = {
   'covers/labour-and-birth': coverLabourAndBirth,
   'covers/new-parents': coverNewParents,
@@ -86,6 +88,7 @@ export const articleImages: Record<string, ImageSourcePropType> = {
   'topics/hourglass-not-done': topicHourglassNotDone,
   'topics/house-with-garden': topicHouseWithGarden,
   'topics/lemon': topicLemon,
+  'topics/light-bulb': topicLightBulb,
   'topics/lotus': topicLotus,
   'topics/luggage': topicLuggage,
   'topics/magnifying-glass-tilted-left': topicMagnifyingGlassTiltedLeft,
@@ -104,6 +107,7 @@ export const articleImages: Record<string, ImageSourcePropType> = {
   'topics/sun-behind-cloud': topicSunBehindCloud,
   'topics/sun-behind-rain-cloud': topicSunBehindRainCloud,
   'topics/sunrise': topicSunrise,
+  'topics/teddy-bear': topicTeddyBear,
   'topics/telephone-receiver': topicTelephoneReceiver,
   'topics/test-tube': topicTestTube,
   'topics/thermometer': topicThermometer,

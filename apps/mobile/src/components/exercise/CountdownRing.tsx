@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import {
+  getRemainingFraction,
+  getRemainingMs,
+  isPaused,
+  type Playback,
+} from '../../domain/routinePlayback';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { COMPACT_FONT_SCALE_LIMIT, useTheme } from '../../theme';
+import { AppText } from '../ui/AppText';
+import { TimerText } from '../ui/TimerText';
+
+/** At this interval the arc of a typical step moves about one point per frame. */
+const REFRESH_INTERVAL_MS = 100;
+const STROKE_WIDTH = 10;
+const SHORT_WINDOW_HEIGHT = 760;
+
+export function CountdownRing({ playback }: { playback: Playback }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const currentTime = useCurrentTime(REFRESH_INTERVAL_MS);
+  const diameter = isShortWindow ? 120 : 160;
+  const center = diameter / 2;
+  const radius = center - STROKE_WIDTH / 2;
+  const circumference = 2 * Math.PI * radius;
+  const circle = { cx: center, cy: center, r: radius, strokeWidth: STROKE_WIDTH, fill: 'none' };
+  return (
+    <View style={[styles.ring, { width: diameter, height: diameter }]}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width={diameter} height={diameter}>
+          <Circle {...circle} stroke={colors.accentSoft} />
+          <Circle
+            {...circle}
+            stroke={isPaused(playback) ? colors.outlineStrong : colors.accent}
+            strokeLinecap="round"
+            strokeDasharray={[circumference, circumference]}
+            strokeDashoffset={circumference * (1 - getRemainingFraction(playback, currentTime))}
+            transform={`rotate(-90 ${center} ${center})`}
+          />
+        </Svg>
+      </View>
+      <TimerText
+        totalSeconds={Math.ceil(getRemainingMs(playback, currentTime) / 1000)}
+        variant={isShortWindow ? 'title' : 'countdown'}
+      />
+      <AppText variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+        {t(isPaused(playback) ? 'exercise.player.paused' : 'exercise.player.remaining')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ ring: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,0 +1,82 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { sortLossArticlesFirst } from '../../content/articles';
+import { type GuideIndex, searchGuides } from '../../content/guideSearch';
+import { getQueryTerms } from '../../content/searchTerms';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsAfterLoss } from '../../store/pregnanciesSlice';
+import { useTheme } from '../../theme';
+import { EmptyState } from '../ui/EmptyState';
+import { ArticleRow } from './ArticleRow';
+import { ResultGroup } from './ResultGroup';
+import { WeekResultRow } from './WeekResultRow';
+
+interface SearchResultsProps {
+  /** Null while the index is being built. */
+  index: GuideIndex | null;
+  query: string;
+}
+
+const COLLAPSED_ARTICLE_COUNT = 5;
+const COLLAPSED_WEEK_COUNT = 3;
+
+/** Memoised so that it renders with the deferred query only, after the keystroke has painted. */
+export const SearchResults = memo(function SearchResults({
+  index,
+  query,
+}: SearchResultsProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isAfterLoss = useAppSelector(selectIsAfterLoss);
+  if (!index) {
+    return (
+      <ActivityIndicator
+        aria-label={t('guides.search.loading')}
+        size="large"
+        color={colors.accent}
+      />
+    );
+  }
+
+  const matches = searchGuides(index, query);
+  const articles = isAfterLoss ? sortLossArticlesFirst(matches.articles) : matches.articles;
+  const weeks = isAfterLoss ? [] : matches.weeks;
+  if (articles.length === 0 && weeks.length === 0) {
+    return (
+      <EmptyState
+        icon="magnify"
+        title={t('guides.search.emptyTitle')}
+        message={t('guides.search.emptyMessage')}
+      />
+    );
+  }
+
+  const queryTerms = getQueryTerms(query);
+  const articleGroup = (
+    <ResultGroup
+      key="articles"
+      title={t('guides.articleCount', { count: articles.length })}
+      query={query}
+      rows={articles.map((article) => (
+        <ArticleRow key={article.id} article={article} queryTerms={queryTerms} />
+      ))}
+      collapsedRowCount={COLLAPSED_ARTICLE_COUNT}
+      getExpandLabel={(count) => t('guides.search.moreArticles', { count })}
+    />
+  );
+  const weekGroup = (
+    <ResultGroup
+      key="weeks"
+      title={t('common.weekCount', { count: weeks.length })}
+      query={query}
+      rows={weeks.map((content) => (
+        <WeekResultRow key={content.week} content={content} />
+      ))}
+      collapsedRowCount={COLLAPSED_WEEK_COUNT}
+      getExpandLabel={(count) => t('guides.search.moreWeeks', { count })}
+    />
+  );
+  return <>{matches.isBestMatchWeek ? [weekGroup, articleGroup] : [articleGroup, weekGroup]}</>;
+});
