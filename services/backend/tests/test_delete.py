@@ -1,6 +1,8 @@
 from uuid import uuid4
 
-from app.models import Photo, PhotoTombstone
+from sqlalchemy import update
+
+from app.models import Install, Photo, PhotoTombstone
 from tests.support import assert_error, list_photo_ids
 
 
@@ -101,3 +103,14 @@ def test_upload_in_progress_does_not_survive_delete_all(server, client, photo_id
     assert server.list_paths(client) == []
     assert_error(upload.finish(), 410, "install_deleted")
     assert server.list_paths(client) == []
+
+
+def test_upload_is_refused_once_delete_all_has_committed(server, client, stored_photo_id, jpeg):
+    upload = server.start_stalled_upload(client, uuid4(), jpeg)
+
+    # The state of a delete-all that has not yet reached the staged file.
+    with server.open_session() as session:
+        session.execute(update(Install).filter_by(id=client.install_id).values(is_deleted=True))
+        session.commit()
+
+    assert_error(upload.finish(), 410, "install_deleted")

@@ -2,12 +2,9 @@
 
 import os
 
-from sqlalchemy import event
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.orm import Session
+import psycopg
 
 from app.models import Photo
-from dev.client import InstallClient
 from tests.support import assert_error
 
 
@@ -30,19 +27,18 @@ def test_file_and_directories_are_synced_before_the_row_is_committed(
     assert row_count_by_inode == {path.stat().st_ino: 0 for path in expected_paths}
 
 
-def test_file_is_kept_when_the_reply_to_commit_is_lost(start_server, photo_id, jpeg):
-    server = start_server()
-    client = InstallClient(server.http)
+def test_file_is_kept_when_the_reply_to_commit_is_lost(server, client, photo_id, jpeg, monkeypatch):
     upload = server.start_stalled_upload(client, photo_id, jpeg)
+    original_commit = psycopg.AsyncConnection.commit
 
-    def raise_connection_error(session):
-        raise OperationalError("COMMIT", None, ConnectionResetError())
+    async def commit_and_disconnect(connection):
+        await original_commit(connection)
+        await connection.close()
+        raise psycopg.OperationalError("server closed the connection unexpectedly")
 
-    event.listen(Session, "after_commit", raise_connection_error)
-    try:
+    with monkeypatch.context() as patch:
+        patch.setattr(psycopg.AsyncConnection, "commit", commit_and_disconnect)
         response = upload.finish()
-    finally:
-        event.remove(Session, "after_commit", raise_connection_error)
 
     assert_error(response, 503, "database_unavailable")
     assert client.download_photo(photo_id).content == jpeg

@@ -11,6 +11,10 @@ from dev.client import InstallClient
 from dev.database import connect_to_cluster
 from tests.support import assert_error, assert_nothing_stored
 
+TERMINATE_CONNECTIONS = text(
+    "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = :name"
+)
+
 
 @contextmanager
 def refuse_database_connections(database_url):
@@ -19,12 +23,7 @@ def refuse_database_connections(database_url):
     with connect_to_cluster(database_url) as connection:
         connection.execute(text(f'ALTER DATABASE "{name}" ALLOW_CONNECTIONS false'))
         try:
-            connection.execute(
-                text(
-                    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = :name"
-                ),
-                {"name": name},
-            )
+            connection.execute(TERMINATE_CONNECTIONS, {"name": name})
             yield
         finally:
             connection.execute(text(f'ALTER DATABASE "{name}" ALLOW_CONNECTIONS true'))
