@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles, spacing } from '../../theme';
+import { AppText } from '../ui/AppText';
+
+interface HeroStatsProps {
+  stats: { label: string; value: string | ReactElement }[];
+}
+
+/** Figures side by side on the hero gradient. */
+export function HeroStats({ stats }: HeroStatsProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {stats.map(({ label, value }, index) => (
+        <View key={label} accessible style={[styles.stat, index > 0 && styles.divided]}>
+          {typeof value === 'string' ? (
+            <AppText variant="heading" color="onHero" align="center">
+              {value}
+            </AppText>
+          ) : (
+            value
+          )}
+          <AppText variant="caption" color="onHeroMuted" align="center">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row' },
+  stat: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
+  divided: { borderLeftWidth: 1, borderLeftColor: colors.heroTrack },
+}));
