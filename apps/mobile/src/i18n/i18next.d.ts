@@ -1,0 +1,9 @@
+import 'i18next';
+
+import type { englishStrings } from './index';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof englishStrings };
+  }
+}
