@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { createThemedStyles, radii, spacing } from '../../theme';
+
+export function Card({ style, ...viewProps }: ViewProps): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.card, style]} {...viewProps} />;
+}
+
+const useStyles = createThemedStyles(({ colors, elevation }) => ({
+  card: {
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    ...elevation.card,
+  },
+}));
