@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getWeekContent, getWeekImages } from '../../content/weeks';
+import type { WeekSection } from '../../navigators/routes';
+import { spacing } from '../../theme';
+import { AppText } from '../ui/AppText';
+import { BulletList } from '../ui/BulletList';
+import { Illustration } from '../ui/Illustration';
+import { TonalCard } from '../ui/TonalCard';
+import { WeekSectionBlock } from './WeekSectionBlock';
+
+interface WeekSectionsProps {
+  week: number;
+  /** Reports where a section starts, relative to the parent. */
+  onSectionLayout(section: WeekSection, y: number): void;
+}
+
+export function WeekSections({ week, onSectionLayout }: WeekSectionsProps): ReactElement {
+  const { t } = useTranslation();
+  const content = getWeekContent(week);
+  return (
+    <>
+      <WeekSectionBlock icon="baby-face-outline" tone="secondary" title={t('today.sections.baby')}>
+        <Paragraphs text={content.babyText} />
+      </WeekSectionBlock>
+      <WeekSectionBlock
+        icon="human-pregnant"
+        tone="accent"
+        title={t('today.sections.body')}
+        onLayout={(event) => onSectionLayout('body', event.nativeEvent.layout.y)}
+      >
+        <TonalCard tone="accent" style={styles.bodyPicture}>
+          <Illustration source={getWeekImages(week).body} width={190} />
+        </TonalCard>
+        <Paragraphs text={content.bodyText} />
+      </WeekSectionBlock>
+      <WeekSectionBlock
+        icon="check-circle-outline"
+        tone="success"
+        title={t('today.sections.recommendations')}
+        onLayout={(event) => onSectionLayout('recommendations', event.nativeEvent.layout.y)}
+      >
+        <TonalCard tone="success">
+          <BulletList items={content.recommendations} marker="check-circle" markerColor="success" />
+        </TonalCard>
+        <TonalCard tone="warning">
+          <AppText role="heading" variant="overline" color="warning">
+            {t('today.sections.partner')}
+          </AppText>
+          <AppText>{content.partnerTip}</AppText>
+        </TonalCard>
+      </WeekSectionBlock>
+    </>
+  );
+}
+
+function Paragraphs({ text }: { text: string }): ReactElement[] {
+  return text.split('\n\n').map((paragraph, index) => (
+    <AppText key={index} variant="bodyLarge">
+      {paragraph}
+    </AppText>
+  ));
+}
+
+const styles = StyleSheet.create({ bodyPicture: { alignItems: 'center', padding: spacing.xs } });

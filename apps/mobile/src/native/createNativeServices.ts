@@ -1,0 +1,37 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { Linking } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+
+import type { AppServices } from '../services/appServices';
+import { appLifecycle } from './appLifecycle';
+import { backButton } from './backButton';
+import { createNativePhotoServices } from './createNativePhotoServices';
+import { haptics } from './haptics';
+import { NativeDatePicker } from './NativeDatePicker';
+import { NativeGradient } from './NativeGradient';
+import { widgetBridge } from './widgetBridge';
+
+export function createNativeServices(): AppServices {
+  return {
+    // The default store is the only one that iOS can include in the phone's backup.
+    storage: AsyncStorage,
+    haptics,
+    keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
+    backButton,
+    lifecycle: appLifecycle,
+    links: {
+      openUrl: (url) => Linking.openURL(url),
+      openAppSettings: () => Linking.openSettings(),
+    },
+    splashScreen: { hide: () => void BootSplash.hide({ fade: true }) },
+    widgetBridge,
+    views: {
+      Gradient: NativeGradient,
+      DatePicker: NativeDatePicker,
+      SheetTextInput: BottomSheetTextInput,
+    },
+    ...createNativePhotoServices(),
+  };
+}

@@ -1,0 +1,15 @@
+import { trigger } from 'react-native-haptic-feedback';
+
+import type { Haptics } from '../services/device';
+
+const FEEDBACK_TYPES = {
+  selection: 'selection',
+  light: 'impactLight',
+  medium: 'impactMedium',
+  success: 'notificationSuccess',
+  warning: 'notificationWarning',
+} as const;
+
+export const haptics: Haptics = {
+  play: (kind) => trigger(FEEDBACK_TYPES[kind]),
+};

@@ -1,0 +1,103 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { WeekPager } from '../components/today/WeekPager';
+import { AppText } from '../components/ui/AppText';
+import { Icon, type IconName } from '../components/ui/Icon';
+import { PressableScale } from '../components/ui/PressableScale';
+import { TAB_BAR_OVERLAP } from '../hooks/useBottomPadding';
+import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '../theme';
+import type { TabParamList, TodayStackParamList } from './routes';
+
+type TabRoute = BottomTabBarProps['state']['routes'][number];
+
+const TAB_ICONS: Record<keyof TabParamList, { default: IconName; selected: IconName }> = {
+  Today: { default: 'moon-waxing-crescent', selected: 'moon-waxing-crescent' },
+  Guides: { default: 'book-open-page-variant-outline', selected: 'book-open-page-variant' },
+  Exercise: { default: 'yoga', selected: 'yoga' },
+  Track: { default: 'heart-pulse', selected: 'heart-pulse' },
+  Photos: { default: 'image-multiple-outline', selected: 'image-multiple' },
+};
+
+/** Five labels share the width of the smallest phone. */
+const TAB_FONT_SCALE_LIMIT = 1.15;
+
+export function AppTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const selectedRoute = state.routes[state.index];
+
+  const selectTab = (route: TabRoute): void => {
+    // A stack inside the selected tab answers this event by returning to its first screen.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (route !== selectedRoute) {
+      navigation.navigate(route.name);
+    }
+  };
+
+  return (
+    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}>
+      {selectedRoute?.name === 'Today' && <WeekPager openWeek={getOpenWeek(selectedRoute)} />}
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route) => {
+          const name = route.name as keyof TabParamList;
+          const isSelected = route === selectedRoute;
+          const color = isSelected ? 'accent' : 'textMuted';
+          return (
+            <PressableScale
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              style={styles.tab}
+              onPress={() => selectTab(route)}
+            >
+              <View style={[styles.iconPill, isSelected && styles.selectedIconPill]}>
+                <Icon name={TAB_ICONS[name][isSelected ? 'selected' : 'default']} color={color} />
+              </View>
+              <AppText
+                variant="tabLabel"
+                color={color}
+                maxFontSizeMultiplier={TAB_FONT_SCALE_LIMIT}
+              >
+                {t(`common.tabs.${name}`)}
+              </AppText>
+            </PressableScale>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+/** Returns the week that Week Detail shows, or null while Home is on top. */
+function getOpenWeek(todayRoute: TabRoute): number | null {
+  const topRoute = todayRoute.state?.routes.at(-1);
+  return topRoute?.name === 'WeekDetail'
+    ? (topRoute.params as TodayStackParamList['WeekDetail']).week
+    : null;
+}
+
+const useStyles = createThemedStyles(({ colors, elevation }) => ({
+  bar: {
+    gap: spacing.xs,
+    marginTop: -TAB_BAR_OVERLAP,
+    paddingTop: spacing.sm,
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+    backgroundColor: colors.surface,
+    ...elevation.tabBar,
+  },
+  tabs: { flexDirection: 'row', paddingHorizontal: spacing.sm },
+  tab: { flex: 1, minHeight: MIN_TOUCH_TARGET + spacing.xs, alignItems: 'center', gap: 2 },
+  iconPill: {
+    width: 56,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 15,
+    overflow: 'hidden',
+  },
+  selectedIconPill: { backgroundColor: colors.accentSoft },
+}));
