@@ -1,0 +1,7 @@
+import type { WidgetBridge } from '../services/widgetBridge';
+import NativeWidgetBridge from './specs/NativeWidgetBridge';
+
+export const widgetBridge: WidgetBridge = {
+  writeTimeline: (timeline) => NativeWidgetBridge.writeTimeline(JSON.stringify(timeline)),
+  clearTimeline: () => NativeWidgetBridge.clearTimeline(),
+};
