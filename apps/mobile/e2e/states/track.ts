@@ -1,15 +1,22 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { StoredState } from '../../src/store/persistence/collections';
-import { buildPreferences, buildPregnancy } from '../../test/builders';
+import { buildPreferences, buildPregnancy, TODAY } from '../../test/builders';
 import {
   buildContraction,
   buildKickSession,
   buildRunningKickSession,
   buildWeightEntry,
 } from '../../test/trackBuilders';
-import { getVisibleText, launchApp, openTab, pickDate, pressButton } from '../support/app';
-import { getWeightInput, launchTool, swipeRow, type TrackTool } from '../support/track';
+import {
+  getButton,
+  getVisibleText,
+  launchApp,
+  openTab,
+  pickDate,
+  pressButton,
+} from '../support/app';
+import { typeWeight, launchTool, swipeRow, type TrackTool } from '../support/track';
 import type { ScreenStates } from './screenState';
 
 const WEEK_30 = buildPregnancy(206);
@@ -34,11 +41,11 @@ function createToolState(tool: TrackTool, stored: Partial<StoredState>, text: st
   };
 }
 
-function createHubState(options: Parameters<typeof launchApp>[1], text: string | RegExp) {
+function createHubState(options: Parameters<typeof launchApp>[1], buttonName: RegExp) {
   return async (page: Page) => {
     await launchApp(page, options);
     await openTab(page, 'Track');
-    await expectText(page, text);
+    await expect(getButton(page, buttonName)).toBeVisible();
   };
 }
 
@@ -57,7 +64,7 @@ const openRestingTimer = createToolState(
 async function openWeightForm(page: Page) {
   await openWeight(page);
   await pressButton(page, 'Add weight');
-  await getWeightInput(page).fill('68.2');
+  await typeWeight(page, '68.2');
 }
 
 async function swipeKickRow(page: Page) {
@@ -66,10 +73,13 @@ async function swipeKickRow(page: Page) {
 }
 
 export const trackStates: ScreenStates = {
-  'track-hub': createHubState({ scenario: 'week34' }, 'to reach 10 kicks'),
-  'track-hub-empty': createHubState({ stored: { pregnancies: [buildPregnancy(143)] } }, 'None yet'),
-  'track-hub-contractions': createHubState({ scenario: 'overdue' }, 'last contraction'),
-  'track-hub-ended': createHubState({ scenario: 'loss' }, 'Your saved history'),
+  'track-hub': createHubState({ scenario: 'week34' }, /to reach 10 kicks$/),
+  'track-hub-empty': createHubState(
+    { stored: { pregnancies: [buildPregnancy(143)] } },
+    /^Weight.*None yet/,
+  ),
+  'track-hub-contractions': createHubState({ scenario: 'overdue' }, /last contraction$/),
+  'track-hub-ended': createHubState({ scenario: 'loss' }, /^Weight.*3 saved/),
 
   'track-kicks-idle': createToolState('Kicks', {}, 'No counts yet'),
   'track-kicks-early': createToolState(
@@ -146,7 +156,7 @@ export const trackStates: ScreenStates = {
     'Weight',
     {
       pregnancies: [buildPregnancy(299)],
-      preferences: buildPreferences({ unitSystem: 'pounds' }),
+      preferences: buildPreferences({ unitSystem: 'pounds', postTermPromptDismissedOn: TODAY }),
       weightEntries: Array.from({ length: 300 }, (_, daysAgo) =>
         buildWeightEntry(daysAgo, 60 + 14 * (1 - daysAgo / 300) ** 1.6 + 0.3 * Math.sin(daysAgo)),
       ),
@@ -167,7 +177,7 @@ export const trackStates: ScreenStates = {
   },
   async 'track-weight-invalid'(page) {
     await openWeightForm(page);
-    await getWeightInput(page).fill('682');
+    await typeWeight(page, '682');
     await pickDate(page, 'Date', '2027-01-11');
     await pressButton(page, 'Save');
     await expectText(page, 'Enter a number from 30 kg to 250 kg.');

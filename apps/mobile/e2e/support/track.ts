@@ -20,7 +20,9 @@ export async function launchTool(
 
 /** Swipes `row` to the left until its Delete button shows. */
 export async function swipeRow(page: Page, row: Locator) {
-  await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await row.evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
+  await row.hover();
+  await page.mouse.wheel(0, 120);
   await row.hover();
   const { x, y, width, height } = (await row.boundingBox())!;
   await page.mouse.move(x + width - 30, y + height / 2);
@@ -30,6 +32,10 @@ export async function swipeRow(page: Page, row: Locator) {
   await expect(getButton(page, 'Delete')).toBeVisible();
 }
 
-export function getWeightInput(page: Page, unitName = 'kilograms') {
-  return page.getByRole('textbox', { name: `Weight in ${unitName}` });
+export async function typeWeight(page: Page, text: string) {
+  const input = page.getByRole('textbox', { name: 'Weight in kilograms' });
+  // A click waits for the sheet to finish rising; focusing it earlier would scroll the page.
+  await input.click();
+  await input.fill(text);
+  await input.blur();
 }

@@ -23,14 +23,16 @@ interface CounterButtonProps {
 }
 
 export const COUNTER_MARGIN = 38;
+export const REGULAR_COUNTER_DIAMETER = 224;
 
-const DIAMETER = 224;
-const COMPACT_DIAMETER = 184;
+const COMPACT_COUNTER_DIAMETER = 184;
 const COMPACT_WINDOW_HEIGHT = 700;
 const PRESSED_SCALE = 0.94;
 
 export function useCounterDiameter(): number {
-  return useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? COMPACT_DIAMETER : DIAMETER;
+  return useWindowDimensions().height < COMPACT_WINDOW_HEIGHT
+    ? COMPACT_COUNTER_DIAMETER
+    : REGULAR_COUNTER_DIAMETER;
 }
 
 /** The moon-shaped button of both timers, in its night sky. Place it first in a `HeroSection`. */

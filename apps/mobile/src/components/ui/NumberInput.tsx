@@ -107,6 +107,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'baseline',
     justifyContent: 'center',
+    gap: 2,
     borderBottomWidth: 2,
     borderBottomColor: colors.accent,
   },

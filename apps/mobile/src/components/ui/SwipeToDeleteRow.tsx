@@ -1,8 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type AccessibilityActionEvent, View } from 'react-native';
-// React Native's Pressable would also report the end of a swipe as a press.
-import { Pressable } from 'react-native-gesture-handler';
+import { type AccessibilityActionEvent, Pressable, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { COMPACT_FONT_SCALE_LIMIT, CONTROL_HEIGHT, createThemedStyles, spacing } from '../../theme';
@@ -33,7 +31,7 @@ export function SwipeToDeleteRow({
 
   const accessibilityProps = {
     accessible: true,
-    accessibilityLabel: label,
+    'aria-label': label,
     accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
     onAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
       if (nativeEvent.actionName === 'delete') {
@@ -42,12 +40,19 @@ export function SwipeToDeleteRow({
     },
   };
 
+  // The end of a swipe, and a tap that closes the revealed action, can arrive as presses.
+  const handlePress = (): void => {
+    if (!isRevealed) {
+      onPress?.();
+    }
+  };
+
   const renderAction = (): ReactElement => (
     <View style={styles.action}>
       {isRevealed && (
         <Pressable
-          accessibilityRole="button"
-          accessibilityLabel={t('common.delete')}
+          role="button"
+          aria-label={t('common.delete')}
           onPress={() => onDelete()}
           style={({ pressed }) => [styles.deleteButton, pressed && styles.pressedDeleteButton]}
         >
@@ -73,10 +78,11 @@ export function SwipeToDeleteRow({
       onSwipeableClose={() => setIsRevealed(false)}
     >
       {onPress ? (
+        // Gesture Handler's Pressable would drop the accessibility actions on iOS.
         <Pressable
           {...accessibilityProps}
-          accessibilityRole="button"
-          onPress={() => onPress()}
+          role="button"
+          onPress={handlePress}
           style={({ pressed }) => [styles.row, pressed && styles.pressedRow]}
         >
           {children}

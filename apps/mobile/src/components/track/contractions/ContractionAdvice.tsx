@@ -40,7 +40,7 @@ export function ContractionAdvice({
       <InlineNotice
         tone="warning"
         icon="phone-in-talk"
-        message={`${t('track.contractions.urgentSigns')} ${stageAdvice}`}
+        message={`${t('track.contractions.urgentSigns')}\n${stageAdvice}`}
       >
         {!callReason && <CallButton isCompact />}
       </InlineNotice>

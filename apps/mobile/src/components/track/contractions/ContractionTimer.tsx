@@ -15,12 +15,12 @@ import {
   contractionStopped,
 } from '../../../store/track/contractionsSlice';
 import { selectRunningContraction } from '../../../store/track/historySelectors';
-import { MIN_TOUCH_TARGET, spacing } from '../../../theme';
+import { MIN_TOUCH_TARGET, spacing, type TextVariant } from '../../../theme';
 import { ActionButton } from '../../ui/ActionButton';
 import { AppText } from '../../ui/AppText';
 import { HeroSection } from '../../ui/HeroSection';
 import { Icon } from '../../ui/Icon';
-import { CounterButton } from '../CounterButton';
+import { CounterButton, REGULAR_COUNTER_DIAMETER, useCounterDiameter } from '../CounterButton';
 import { CounterCaption } from '../CounterCaption';
 import { ElapsedTime } from '../ElapsedTime';
 import { showUndoSnackbar } from '../showUndoSnackbar';
@@ -33,6 +33,7 @@ export function ContractionTimer({ contractions }: { contractions: Contraction[]
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
+  const diameter = useCounterDiameter();
   const currentTime = useCurrentTime(SUMMARY_REFRESH_MS);
   const runningContraction = useAppSelector(selectRunningContraction);
   const isTiming = runningContraction !== null;
@@ -67,7 +68,7 @@ export function ContractionTimer({ contractions }: { contractions: Contraction[]
             <ElapsedTime
               key={latest.id}
               startedAt={latest.startedAt}
-              variant={currentTime - Date.parse(latest.startedAt) < HOUR_MS ? 'countdown' : 'title'}
+              variant={getTimerVariant(currentTime - Date.parse(latest.startedAt), diameter)}
               color="onCounterButton"
             />
             <CounterCaption
@@ -103,6 +104,14 @@ export function ContractionTimer({ contractions }: { contractions: Contraction[]
       </View>
     </HeroSection>
   );
+}
+
+/** Returns the largest text size at which the elapsed time fits in the button. */
+function getTimerVariant(elapsedMs: number, diameter: number): TextVariant {
+  if (elapsedMs >= HOUR_MS) {
+    return 'title';
+  }
+  return diameter === REGULAR_COUNTER_DIAMETER ? 'displayLarge' : 'countdown';
 }
 
 const styles = StyleSheet.create({

@@ -21,7 +21,7 @@ interface WeightChartProps {
   width: number;
 }
 
-const HEIGHT = 232;
+const HEIGHT = 224;
 const INSETS = { left: 46, right: 10, top: 34, bottom: 34 };
 const TOOLTIP_OFFSET = 62;
 

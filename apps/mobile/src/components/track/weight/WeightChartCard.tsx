@@ -59,5 +59,5 @@ export function WeightChartCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, marginTop: spacing.xs, marginHorizontal: spacing.gutter },
+  card: { gap: 10, marginTop: spacing.xs, marginHorizontal: spacing.gutter },
 });

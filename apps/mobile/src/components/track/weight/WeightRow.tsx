@@ -44,7 +44,7 @@ export const WeightRow = memo(function WeightRow({
           {point.changeKg !== null && (
             <AppText variant="caption">{formatChangeValue(point.changeKg, scale)}</AppText>
           )}
-          <AppText variant="subheading" style={rowStyles.shrinkable}>
+          <AppText variant="subheading" align="right" style={styles.weight}>
             {weight}
           </AppText>
         </View>
@@ -61,4 +61,5 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.md,
   },
+  weight: { flexShrink: 1, minWidth: 64 },
 });

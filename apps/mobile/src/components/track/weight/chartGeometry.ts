@@ -39,7 +39,7 @@ export interface ChartGeometry {
 
 /** Keeps day-to-day variation from filling the chart's height. */
 const MIN_WEIGHT_SPAN_KG = 6;
-const MAX_TICK_COUNT = 5;
+const MAX_TICK_COUNT = 6;
 const TICK_STEPS = [0.5, 1, 2, 5, 10, 20, 50, 100];
 const LARGEST_TICK_STEP = 200;
 const TICK_WEEKS = [1, 10, 20, 30, 40];
