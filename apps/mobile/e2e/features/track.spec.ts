@@ -11,7 +11,7 @@ import {
   readStored,
   relaunchApp,
 } from '../support/app';
-import { typeWeight, launchTool, openTool, swipeRow } from '../support/track';
+import { launchTool, openTool, swipeRow, typeWeight } from '../support/track';
 
 const pregnancies = [buildPregnancy(206)];
 

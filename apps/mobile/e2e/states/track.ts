@@ -16,7 +16,7 @@ import {
   pickDate,
   pressButton,
 } from '../support/app';
-import { typeWeight, launchTool, swipeRow, type TrackTool } from '../support/track';
+import { launchTool, swipeRow, type TrackTool, typeWeight } from '../support/track';
 import type { ScreenStates } from './screenState';
 
 const WEEK_30 = buildPregnancy(206);

@@ -8,13 +8,14 @@ interface HeroStatsProps {
   stats: { label: string; value: string | ReactElement }[];
 }
 
-/** Figures side by side on the hero gradient. */
+/** Figures side by side on the hero gradient. They wrap when large text needs the width. */
 export function HeroStats({ stats }: HeroStatsProps): ReactElement {
   const styles = useStyles();
+  const equalWidth = { minWidth: `${Math.floor(100 / stats.length)}%` } as const;
   return (
     <View style={styles.row}>
       {stats.map(({ label, value }, index) => (
-        <View key={label} accessible style={[styles.stat, index > 0 && styles.divided]}>
+        <View key={label} accessible style={[styles.stat, equalWidth, index > 0 && styles.divided]}>
           {typeof value === 'string' ? (
             <AppText variant="heading" color="onHero" align="center">
               {value}
@@ -32,7 +33,7 @@ export function HeroStats({ stats }: HeroStatsProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row' },
-  stat: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  stat: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.heroTrack },
 }));

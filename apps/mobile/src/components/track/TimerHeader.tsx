@@ -1,14 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { CallButton } from '../help/CallButton';
 import { BulletList } from '../ui/BulletList';
 import { IconButton } from '../ui/IconButton';
 import { ModalSheet } from '../ui/ModalSheet';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SheetHeader } from '../ui/SheetHeader';
+import { useIsLayoutNarrow } from './useIsLayoutNarrow';
 
 interface TimerHeaderProps {
   tool: 'kicks' | 'contractions';
@@ -21,6 +22,7 @@ interface TimerHeaderProps {
 export function TimerHeader({ tool, subtitle, hasTimer }: TimerHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isNarrow = useIsLayoutNarrow();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const title = t(`track.${tool}.title`);
   const helpTitle = t(`track.${tool}.helpTitle`);
@@ -36,12 +38,14 @@ export function TimerHeader({ tool, subtitle, hasTimer }: TimerHeaderProps): Rea
         title={title}
         subtitle={subtitle}
         action={
-          <IconButton
-            icon="information-outline"
-            label={helpTitle}
-            variant="onHero"
-            onPress={() => setIsHelpOpen(true)}
-          />
+          <View style={isNarrow && styles.narrowAction}>
+            <IconButton
+              icon="information-outline"
+              label={helpTitle}
+              variant={isNarrow ? 'onHeroPlain' : 'onHero'}
+              onPress={() => setIsHelpOpen(true)}
+            />
+          </View>
         }
       />
       {isHelpOpen && (
@@ -57,3 +61,8 @@ export function TimerHeader({ tool, subtitle, hasTimer }: TimerHeaderProps): Rea
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Gives the title the width of the unfilled button's padding.
+  narrowAction: { marginHorizontal: -spacing.md },
+});

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { HistoryList } from '../../components/track/HistoryList';
 import { showUndoSnackbar } from '../../components/track/showUndoSnackbar';
+import { AddWeightButton } from '../../components/track/weight/AddWeightButton';
 import { WeightChartCard } from '../../components/track/weight/WeightChartCard';
 import { WeightForm } from '../../components/track/weight/WeightForm';
 import { WeightRow } from '../../components/track/weight/WeightRow';
-import { ActionButton } from '../../components/ui/ActionButton';
 import { ModalSheet } from '../../components/ui/ModalSheet';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { hideSnackbar, showSnackbar } from '../../components/ui/Snackbar';
@@ -63,17 +63,7 @@ export function WeightScreen({
       <ScreenHeader
         title={t('track.weight.title')}
         subtitle={subtitle}
-        action={
-          isActive && (
-            <ActionButton
-              label={t('track.add')}
-              accessibilityLabel={t('track.weight.addTitle')}
-              icon="plus"
-              isCompact
-              onPress={() => openForm(null)}
-            />
-          )
-        }
+        action={isActive && <AddWeightButton onPress={() => openForm(null)} />}
       />
       <HistoryList
         title={t('track.weight.entries')}

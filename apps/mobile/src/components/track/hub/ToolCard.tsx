@@ -12,6 +12,7 @@ import {
 import { AppText } from '../../ui/AppText';
 import { Icon, type IconName } from '../../ui/Icon';
 import { PressableScale } from '../../ui/PressableScale';
+import { useIsLayoutNarrow } from '../useIsLayoutNarrow';
 
 export interface ToolSummary {
   subtitle: string;
@@ -40,6 +41,7 @@ export function ToolCard({
 }: ToolCardProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isNarrow = useIsLayoutNarrow();
   const { subtitle, result, caption } = summary;
   return (
     <View style={styles.card}>
@@ -55,9 +57,11 @@ export function ToolCard({
       />
       <View style={styles.header}>
         <View aria-hidden style={styles.identity}>
-          <View style={styles.icon}>
-            <Icon name={icon} color={tone} />
-          </View>
+          {!isNarrow && (
+            <View style={styles.icon}>
+              <Icon name={icon} color={tone} />
+            </View>
+          )}
           <View style={styles.text}>
             <AppText variant="heading">{title}</AppText>
             <AppText variant="caption" color="textDefault">
@@ -116,7 +120,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   text: { flexShrink: 1 },
   action: {
-    minWidth: 84,
+    minWidth: 80,
     minHeight: MIN_TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,11 +8,13 @@ import { radii, spacing } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { TonalCard } from '../../ui/TonalCard';
+import { useIsLayoutNarrow } from '../useIsLayoutNarrow';
 
 /** Asks for whichever of height and starting weight `pregnancy` lacks, and opens Settings. */
 export function GainBandPrompt({ pregnancy }: { pregnancy: Pregnancy }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsLayoutNarrow();
   return (
     <TonalCard tone="accent" style={styles.prompt} onPress={() => navigation.navigate('Settings')}>
       <View style={styles.text}>
@@ -23,7 +25,7 @@ export function GainBandPrompt({ pregnancy }: { pregnancy: Pregnancy }): ReactEl
           {t(`track.weight.${getPromptKey(pregnancy)}`)}
         </AppText>
       </View>
-      <Icon name="chevron-right" color="accent" />
+      {!isNarrow && <Icon name="chevron-right" color="accent" />}
     </TonalCard>
   );
 }

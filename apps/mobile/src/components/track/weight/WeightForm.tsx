@@ -14,6 +14,7 @@ import { NumberInput } from '../../ui/NumberInput';
 import { SheetHeader } from '../../ui/SheetHeader';
 import { SheetMessage } from '../../ui/SheetMessage';
 import { StatusBadge } from '../../ui/StatusBadge';
+import { useIsLayoutNarrow } from '../useIsLayoutNarrow';
 import { useWeightForm } from './useWeightForm';
 
 interface WeightFormProps {
@@ -37,6 +38,7 @@ export function WeightForm({
 }: WeightFormProps): ReactElement {
   const { t } = useTranslation();
   const scale = useWeightScale();
+  const isNarrow = useIsLayoutNarrow();
   const form = useWeightForm(pregnancy, editedEntry);
   const { conflictingEntry } = form;
   const [unconfirmedEntry, setUnconfirmedEntry] = useState<WeightEntry | null>(null);
@@ -91,7 +93,9 @@ export function WeightForm({
         value={form.date}
         error={form.dateError}
         onChange={form.setDate}
-        accessory={form.dateError === null && <StatusBadge label={t('common.week', { week })} />}
+        accessory={
+          !isNarrow && form.dateError === null && <StatusBadge label={t('common.week', { week })} />
+        }
       />
       {conflictingEntry && (
         <InlineNotice
