@@ -34,11 +34,11 @@ export const exerciseStates: ScreenStates = {
   'exercise-basic': (page) => openLevel(page, 'Basic'),
   'exercise-intermediate': (page) => openLevel(page, 'Intermediate'),
   'exercise-advanced': (page) => openLevel(page, 'Advanced'),
-  'exercise-after-birth': (page) => openLevel(page, 'Intermediate', 'birth'),
+  'exercise-after-birth': (page) => openLevel(page, 'Basic', 'birth'),
   'exercise-after-loss': (page) => openLevel(page, 'Basic', 'loss'),
   'exercise-overview': async (page) => {
     await openLevel(page, 'Intermediate', 'birth');
-    await pressButton(page, 'Start Rebuild your core');
+    await pressButton(page, /^Rebuild your core/);
     await expect(getButton(page, 'Start routine')).toBeVisible();
   },
   'exercise-safety-note': async (page) => {

@@ -13,14 +13,14 @@ interface ShelfAppearance {
 export const SHELVES: Record<GuideShelf, ShelfAppearance> = {
   tips: { tone: 'warning', cover: 'covers/tips', icon: 'topics/light-bulb' },
   recommendations: { tone: 'success', cover: 'covers/recommendations', icon: 'topics/green-salad' },
-  precautions: { tone: 'secondary', cover: 'covers/precautions', icon: 'topics/umbrella' },
+  precautions: { tone: 'secondary', cover: 'covers/precautions', icon: 'topics/shield' },
   birth: {
     tone: 'accent',
     cover: 'covers/labour-and-birth',
     icon: 'topics/teddy-bear',
     iconAfterLoss: 'topics/hospital',
   },
-  newParents: { tone: 'accent', cover: 'covers/new-parents', icon: 'topics/handshake' },
+  newParents: { tone: 'success', cover: 'covers/new-parents', icon: 'topics/handshake' },
 };
 
 export function getShelfIconKey(shelf: GuideShelf, isAfterLoss: boolean): string {

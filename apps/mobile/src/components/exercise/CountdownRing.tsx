@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import {
@@ -14,17 +14,20 @@ import { COMPACT_FONT_SCALE_LIMIT, useTheme } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { TimerText } from '../ui/TimerText';
 
+interface CountdownRingProps {
+  playback: Playback;
+  isCompact: boolean;
+}
+
 /** At this interval the arc of a typical step moves about one point per frame. */
 const REFRESH_INTERVAL_MS = 100;
 const STROKE_WIDTH = 10;
-const SHORT_WINDOW_HEIGHT = 760;
 
-export function CountdownRing({ playback }: { playback: Playback }): ReactElement {
+export function CountdownRing({ playback, isCompact }: CountdownRingProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const currentTime = useCurrentTime(REFRESH_INTERVAL_MS);
-  const diameter = isShortWindow ? 120 : 160;
+  const diameter = isCompact ? 120 : 160;
   const center = diameter / 2;
   const radius = center - STROKE_WIDTH / 2;
   const circumference = 2 * Math.PI * radius;
@@ -46,7 +49,7 @@ export function CountdownRing({ playback }: { playback: Playback }): ReactElemen
       </View>
       <TimerText
         totalSeconds={Math.ceil(getRemainingMs(playback, currentTime) / 1000)}
-        variant={isShortWindow ? 'title' : 'countdown'}
+        variant={isCompact ? 'title' : 'countdown'}
       />
       <AppText variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
         {t(isPaused(playback) ? 'exercise.player.paused' : 'exercise.player.remaining')}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Routine } from '../../content/routines';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -15,12 +16,18 @@ interface RoutineCardProps {
   onPress(): void;
 }
 
+/** The part of the window's width that everything but the picture needs. */
+const RESERVED_WIDTH = 266;
+const MAX_IMAGE_WIDTH = 112;
+
 export function RoutineCard({ routine, onPress }: RoutineCardProps): ReactElement {
   const window = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
+  const imageWidth = Math.min(window.width - RESERVED_WIDTH, MAX_IMAGE_WIDTH);
   return (
     <PressableScale onPress={() => onPress()}>
-      <Card style={styles.card}>
-        <PoseImage imageKey={routine.image} width={window.width < 360 ? 72 : 112} />
+      <Card style={[styles.card, hasLargeText && styles.textOnlyCard]}>
+        {!hasLargeText && <PoseImage imageKey={routine.image} width={imageWidth} />}
         <View style={styles.text}>
           <AppText variant="subheading">{routine.name}</AppText>
           <RoutineDetails routine={routine} />
@@ -39,5 +46,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingRight: spacing.md,
   },
+  textOnlyCard: { padding: spacing.lg },
   text: { flex: 1, gap: 2 },
 });

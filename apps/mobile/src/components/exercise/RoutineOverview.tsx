@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Routine, RoutineStage } from '../../content/routines';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -32,6 +32,9 @@ interface RoutineOverviewProps {
   onStart(): void;
 }
 
+/** Small enough that the summary's cautions show under the picture without scrolling. */
+const IMAGE_WIDTH_PER_WINDOW_HEIGHT = 0.3;
+
 export function RoutineOverview({
   routine,
   safetyStage,
@@ -39,6 +42,7 @@ export function RoutineOverview({
 }: RoutineOverviewProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const window = useWindowDimensions();
   const stage = useAppSelector(selectExerciseStage);
   const isNoteConfirmed = useAppSelector(selectIsSafetyNoteConfirmed);
   const [isNoteOpen, setIsNoteOpen] = useState(false);
@@ -75,11 +79,15 @@ export function RoutineOverview({
             icon="alert-outline"
           />
         )}
-        {/* The summary precedes the picture so that its cautions show without scrolling. */}
-        <AppText variant="bodyLarge">{routine.summary}</AppText>
-        <RoutineDetails routine={routine} />
         <View style={styles.picture}>
-          <PoseImage imageKey={routine.image} width={256} />
+          <PoseImage
+            imageKey={routine.image}
+            width={window.height * IMAGE_WIDTH_PER_WINDOW_HEIGHT}
+          />
+        </View>
+        <View style={styles.summary}>
+          <RoutineDetails routine={routine} />
+          <AppText variant="bodyLarge">{routine.summary}</AppText>
         </View>
         <GroupedList>
           <ListRow
@@ -118,5 +126,6 @@ export function RoutineOverview({
 }
 
 const styles = StyleSheet.create({
-  picture: { alignItems: 'center', marginBottom: spacing.xs },
+  picture: { alignItems: 'center' },
+  summary: { gap: spacing.xs, marginBottom: spacing.xs },
 });

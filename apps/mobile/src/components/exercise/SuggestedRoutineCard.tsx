@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Routine } from '../../content/routines';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../theme';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
@@ -25,6 +26,7 @@ export function SuggestedRoutineCard({
 }: SuggestedRoutineCardProps): ReactElement {
   const { t } = useTranslation();
   const window = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   return (
     <TonalCard tone="accent" style={styles.card}>
       <View style={styles.text}>
@@ -42,10 +44,12 @@ export function SuggestedRoutineCard({
           onPress={onPress}
         />
       </View>
-      <PoseImage
-        imageKey={routine.image}
-        width={Math.min(window.width - RESERVED_WIDTH, MAX_IMAGE_WIDTH)}
-      />
+      {!hasLargeText && (
+        <PoseImage
+          imageKey={routine.image}
+          width={Math.min(window.width - RESERVED_WIDTH, MAX_IMAGE_WIDTH)}
+        />
+      )}
     </TonalCard>
   );
 }

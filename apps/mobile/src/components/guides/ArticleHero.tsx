@@ -7,11 +7,13 @@ import { getContentImage, ILLUSTRATION_ASPECT_RATIO } from '../../content/images
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsAfterLoss } from '../../store/pregnanciesSlice';
 import { createThemedStyles, spacing } from '../../theme';
+import { HeroGlow } from '../ui/HeroGlow';
 import { HeroSection } from '../ui/HeroSection';
 import { Illustration } from '../ui/Illustration';
 import { StarField } from '../ui/StarField';
 
 export const ARTWORK_HEIGHT = 200;
+const DISC_DIAMETER = 168;
 
 export function ArticleHero({ article }: { article: Article }): ReactElement {
   const styles = useStyles();
@@ -23,9 +25,12 @@ export function ArticleHero({ article }: { article: Article }): ReactElement {
       <View style={[styles.artwork, { marginTop: insets.top + spacing.xxl }]}>
         <StarField height={ARTWORK_HEIGHT - spacing.xxl} />
         {cover === null ? (
-          <View style={styles.disc}>
-            <Illustration source={getContentImage(article.icon)} width={124} />
-          </View>
+          <>
+            <HeroGlow diameter={DISC_DIAMETER * 1.4} />
+            <View style={styles.disc}>
+              <Illustration source={getContentImage(article.icon)} width={104} />
+            </View>
+          </>
         ) : (
           <Illustration
             source={getContentImage(cover)}
@@ -39,13 +44,13 @@ export function ArticleHero({ article }: { article: Article }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  artwork: { alignItems: 'center' },
+  artwork: { height: ARTWORK_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   disc: {
-    width: ARTWORK_HEIGHT,
-    height: ARTWORK_HEIGHT,
+    width: DISC_DIAMETER,
+    height: DISC_DIAMETER,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: ARTWORK_HEIGHT / 2,
-    backgroundColor: colors.heroFill,
+    borderRadius: DISC_DIAMETER / 2,
+    backgroundColor: colors.onHeroMuted,
   },
 }));

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,8 +14,8 @@ import { UrgentHelpLink } from '../help/UrgentHelpLink';
 import { ArticleList } from './ArticleList';
 import { ShelfTile } from './ShelfTile';
 
-/** What the Guides tab shows without a query. Memoised so that a keystroke does not render it. */
-export const GuideLibrary = memo(function GuideLibrary(): ReactElement {
+/** What the Guides tab shows without a query. */
+export function GuideLibrary(): ReactElement {
   const { t } = useTranslation();
   const week = useAppSelector((state) => selectGestation(state)?.week);
   const isAfterLoss = useAppSelector(selectIsAfterLoss);
@@ -40,7 +40,7 @@ export const GuideLibrary = memo(function GuideLibrary(): ReactElement {
       )}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -19,14 +19,10 @@ interface SearchResultsProps {
   query: string;
 }
 
-const COLLAPSED_ARTICLE_COUNT = 5;
-const COLLAPSED_WEEK_COUNT = 3;
+const COLLAPSED_ARTICLE_COUNT = 4;
+const COLLAPSED_WEEK_COUNT = 2;
 
-/** Memoised so that it renders with the deferred query only, after the keystroke has painted. */
-export const SearchResults = memo(function SearchResults({
-  index,
-  query,
-}: SearchResultsProps): ReactElement {
+export function SearchResults({ index, query }: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isAfterLoss = useAppSelector(selectIsAfterLoss);
@@ -79,4 +75,4 @@ export const SearchResults = memo(function SearchResults({
     />
   );
   return <>{matches.isBestMatchWeek ? [weekGroup, articleGroup] : [articleGroup, weekGroup]}</>;
-});
+}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { getShelfArticles, type GuideShelf } from '../../content/articles';
 import { getContentImage } from '../../content/images';
@@ -27,11 +27,14 @@ export function ShelfTile({ shelf, isWide = false }: ShelfTileProps): ReactEleme
   const styles = useStyles();
   const navigation = useNavigation();
   const isAfterLoss = useAppSelector(selectIsAfterLoss);
+  const window = useWindowDimensions();
   const { tone } = SHELVES[shelf];
+  // A title too long for half a row widens its tile, which then wraps onto a row of its own.
+  const minWidth = Math.floor((window.width - spacing.md) / 2 - spacing.gutter);
   return (
     <TonalCard
       tone={tone}
-      style={[styles.tile, isWide ? styles.wideTile : styles.halfTile]}
+      style={[styles.tile, isWide ? styles.wideTile : styles.halfTile, { minWidth }]}
       onPress={() =>
         navigation.navigate('Tabs', {
           screen: 'Guides',
@@ -56,8 +59,7 @@ export function ShelfTile({ shelf, isWide = false }: ShelfTileProps): ReactEleme
 
 const useStyles = createThemedStyles(({ colors, isDark }) => ({
   tile: { flexGrow: 1, gap: 0, overflow: 'hidden' },
-  // A title too long for half a row widens its tile, which then wraps onto a row of its own.
-  halfTile: { minWidth: '45%', maxWidth: '100%', paddingTop: 92, paddingRight: spacing.sm },
+  halfTile: { maxWidth: '100%', paddingTop: 92, paddingRight: spacing.xs },
   wideTile: { width: '100%', minHeight: 92, justifyContent: 'center', paddingRight: 104 },
   disc: {
     position: 'absolute',

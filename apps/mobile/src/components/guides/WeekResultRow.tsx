@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getWeekImages, type WeekContent } from '../../content/weeks';
 import { ListRow } from '../ui/ListRow';
 import { Thumbnail } from './Thumbnail';
 
-export function WeekResultRow({ content }: { content: WeekContent }): ReactElement {
+export const WeekResultRow = memo(function WeekResultRow({
+  content,
+}: {
+  content: WeekContent;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { week, babyHeadline, bodyHeadline } = content;
@@ -25,4 +29,4 @@ export function WeekResultRow({ content }: { content: WeekContent }): ReactEleme
       }
     />
   );
-}
+});

@@ -34,6 +34,13 @@ it('leaves out the pram routine after a loss', async () => {
   expect(screen.queryByText('Pram walk')).not.toBeOnTheScreen();
 });
 
+it('suggests only a basic routine for today after a birth', async () => {
+  await openExercise(buildEndedPregnancy(280, 'birth'));
+  expect(screen.getByText('Try today')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('radio', { name: 'Advanced' }));
+  expect(screen.queryByText('Try today')).not.toBeOnTheScreen();
+});
+
 it('shows when each routine was last done', async () => {
   const sessions = [
     ['steady-legs', '2027-01-03T09:00'],

@@ -14,6 +14,8 @@ export function ExerciseScreen(): ReactElement {
   const { t } = useTranslation();
   const currentStage = useAppSelector(selectExerciseStage);
   const [level, setLevel] = useState<RoutineLevel>('basic');
+  // After a pregnancy the higher levels wait for a check-up, whose date the app does not know.
+  const isSuitableToday = currentStage === 'pregnancy' || level === 'basic';
   return (
     <ScrollScreen
       header={
@@ -31,7 +33,7 @@ export function ExerciseScreen(): ReactElement {
           key={stage}
           level={level}
           stage={stage}
-          hasSuggestion={stage === currentStage}
+          hasSuggestion={stage === currentStage && isSuitableToday}
         />
       ))}
       <MedicalDisclaimer />

@@ -2,21 +2,16 @@ import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
-import { GuideLibrary } from '../../components/guides/GuideLibrary';
+import { GuidesContent } from '../../components/guides/GuidesContent';
 import { SearchField } from '../../components/guides/SearchField';
-import { SearchResults } from '../../components/guides/SearchResults';
-import { UrgentHelpLink } from '../../components/help/UrgentHelpLink';
-import { MedicalDisclaimer } from '../../components/ui/MedicalDisclaimer';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
-import { useGuideIndex } from '../../hooks/useGuideIndex';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsAfterLoss } from '../../store/pregnanciesSlice';
 
 export function GuidesScreen(): ReactElement {
   const { t } = useTranslation();
   const isAfterLoss = useAppSelector(selectIsAfterLoss);
-  const index = useGuideIndex();
   const scrollViewRef = useRef<ScrollView>(null);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
@@ -38,15 +33,7 @@ export function GuidesScreen(): ReactElement {
   );
   return (
     <ScrollScreen header={header} scrollViewRef={scrollViewRef}>
-      {deferredQuery === '' ? (
-        <GuideLibrary />
-      ) : (
-        <>
-          <SearchResults index={index} query={deferredQuery} />
-          <UrgentHelpLink />
-        </>
-      )}
-      <MedicalDisclaimer />
+      <GuidesContent query={deferredQuery} />
     </ScrollScreen>
   );
 }
