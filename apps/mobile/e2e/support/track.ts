@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getButton, launchApp, openTab, pressButton } from './app';
+import { waitForTransitions } from './display';
 
 export type TrackTool = 'Kicks' | 'Weight' | 'Contractions';
 
@@ -34,8 +35,9 @@ export async function swipeRow(page: Page, row: Locator) {
 
 export async function typeWeight(page: Page, text: string) {
   const input = page.getByRole('textbox', { name: 'Weight in kilograms' });
-  // A click waits for the sheet to finish rising; focusing it earlier would scroll the page.
-  await input.click();
+  // Focusing the input while the sheet is rising would scroll the sheet's container.
+  await input.waitFor();
+  await waitForTransitions(page);
   await input.fill(text);
   await input.blur();
 }
