@@ -28,10 +28,11 @@ body,
 #root {
   height: 100%;
   margin: 0;
-  overflow: hidden;
+  overflow: clip;
 }
 
 #root {
+  position: relative;
   display: flex;
   flex-direction: column;
 }

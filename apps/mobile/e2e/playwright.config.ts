@@ -24,7 +24,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'features', testDir: 'features' },
-    { name: 'audit', testDir: 'audit' },
+    { name: 'audit', testDir: 'audit', use: { contextOptions: { reducedMotion: 'reduce' } } },
     { name: 'screenshots', testMatch: 'screenshots.spec.ts', use: { deviceScaleFactor: 2 } },
     { name: 'benchmark', testDir: 'benchmark', timeout: 1_200_000 },
   ],

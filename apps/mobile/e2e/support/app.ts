@@ -32,7 +32,7 @@ export async function launchApp(page: Page, { scenario, stored, now = NOW }: Lau
 
 /** Closes the app and opens it again, with its stored data. */
 export async function relaunchApp(page: Page) {
-  await page.reload();
+  await page.goto('/');
   await waitForLaunch(page);
 }
 

@@ -28,13 +28,14 @@ export function AppNavigation(): ReactElement {
       linking={linking}
       documentTitle={{ enabled: false }}
     >
-      <SheetHost>
-        <RootNavigator />
-        <StorageNotice />
-        <PhotoPrompts />
-        <KickAdvicePrompt />
-      </SheetHost>
-      <SnackbarHost />
+      <SnackbarHost>
+        <SheetHost>
+          <RootNavigator />
+          <StorageNotice />
+          <PhotoPrompts />
+          <KickAdvicePrompt />
+        </SheetHost>
+      </SnackbarHost>
     </NavigationContainer>
   );
 }

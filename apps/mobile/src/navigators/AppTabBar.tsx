@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { WeekPager } from '../components/today/WeekPager';
 import { AppText } from '../components/ui/AppText';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { PressableScale } from '../components/ui/PressableScale';
+import { SetBottomBarHeightContext } from '../components/ui/Snackbar';
 import { TAB_BAR_OVERLAP } from '../hooks/useBottomPadding';
 import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '../theme';
 import type { TabParamList, TodayStackParamList } from './routes';
@@ -28,6 +30,15 @@ export function AppTabBar({ state, navigation, insets }: BottomTabBarProps): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   const selectedRoute = state.routes[state.index];
+  const setBottomBarHeight = useContext(SetBottomBarHeightContext);
+  const [height, setHeight] = useState(0);
+
+  useFocusEffect(
+    useCallback(() => {
+      setBottomBarHeight(height);
+      return () => setBottomBarHeight(0);
+    }, [height, setBottomBarHeight]),
+  );
 
   const selectTab = (route: TabRoute): void => {
     // A stack inside the selected tab answers this event by returning to its first screen.
@@ -38,7 +49,10 @@ export function AppTabBar({ state, navigation, insets }: BottomTabBarProps): Rea
   };
 
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}>
+    <View
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
       {selectedRoute?.name === 'Today' && <WeekPager openWeek={getOpenWeek(selectedRoute)} />}
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route) => {

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useAppSelector } from '../hooks/useStore';
 import { RoutinePlayerScreen } from '../screens/exercise/RoutinePlayerScreen';
@@ -23,12 +23,21 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
   const pregnancyId = useAppSelector((state) => selectCurrentPregnancy(state)?.id);
+  const [hasHadPregnancy, setHasHadPregnancy] = useState(false);
+  if (pregnancyId !== undefined && !hasHadPregnancy) {
+    setHasHadPregnancy(true);
+  }
+
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       {/* A changed key removes every open screen, so a new pregnancy or a deletion starts afresh. */}
       <Stack.Group navigationKey={pregnancyId ?? 'onboarding'}>
         {pregnancyId === undefined ? (
-          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen
+            name="Welcome"
+            component={WelcomeScreen}
+            initialParams={{ isAfterDeletion: hasHadPregnancy }}
+          />
         ) : (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -27,7 +27,8 @@ export type TabParamList = {
 type HistoryParams = { pregnancyId?: string } | undefined;
 
 export type RootStackParamList = {
-  Welcome: undefined;
+  /** Someone who has just deleted her data may have had a loss, so she sees no baby. */
+  Welcome: { isAfterDeletion: boolean };
   Dates: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Article: { articleId: string };

@@ -33,4 +33,6 @@ export type TextVariant = keyof typeof typography;
 
 /** The scale limit of large text, and of text in controls whose size is fixed. */
 export const COMPACT_FONT_SCALE_LIMIT = 1.3;
+/** The scale limit of text between a picture and a chevron, where long words must still fit. */
+export const ROW_FONT_SCALE_LIMIT = 1.4;
 export const DEFAULT_FONT_SCALE_LIMIT = 2;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { getWeekContent, getWeekImages } from '../../content/weeks';
 import { useBabyFigures } from '../../hooks/useBabyFigures';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, ROW_FONT_SCALE_LIMIT, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Illustration } from '../ui/Illustration';
 
@@ -28,7 +28,11 @@ export function BabySizeRow({ week }: { week: number }): ReactElement | null {
       <View style={styles.text}>
         <AppText>{t('today.size.sentence')}</AppText>
         <View style={styles.comparison}>
-          <AppText variant="heading" style={styles.name}>
+          <AppText
+            variant="heading"
+            maxFontSizeMultiplier={ROW_FONT_SCALE_LIMIT}
+            style={styles.name}
+          >
             {content.babySize}
           </AppText>
           {figures !== '' && (

@@ -6,7 +6,7 @@ import { FIRST_WEEK } from '../../domain/gestation';
 import type { EndReason } from '../../domain/pregnancy';
 import { useOpenWeek } from '../../hooks/useOpenWeek';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectPhotoCount } from '../../store/photos/photoSelectors';
+import { selectPhotoCount } from '../../store/photos';
 import type { Tone } from '../../theme';
 import { GroupedList } from '../ui/GroupedList';
 import type { IconName } from '../ui/Icon';

@@ -56,7 +56,9 @@ export function HomeLayout({
   return (
     <View style={styles.screen}>
       <View style={[styles.header, { paddingTop: insets.top }]}>
-        <Animated.View style={[styles.headerBackdrop, backdropStyle]}>
+        <Animated.View
+          style={[styles.headerBackdrop, { backgroundColor: colors.heroEnd }, backdropStyle]}
+        >
           <GradientFill colors={[colors.heroStart, colors.heroEnd]} />
         </Animated.View>
         {renderHeader(isCollapsed)}

@@ -37,7 +37,7 @@ export function MoonPhaseRing({
     <View style={[styles.ring, { height: centerSize, marginTop: overhang }]}>
       <HeroGlow diameter={centerSize * 1.65} />
       <StarField height={centerSize + overhang} />
-      {children}
+      <View>{children}</View>
       <View aria-hidden style={[styles.moons, { top: -overhang }]}>
         <Svg width={halfSize * 2} height={halfSize * 2}>
           {getMoonOffsets(ringRadius).map(({ x, y }, index) => (

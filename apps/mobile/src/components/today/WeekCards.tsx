@@ -19,6 +19,9 @@ import { Icon } from '../ui/Icon';
 import { Illustration } from '../ui/Illustration';
 import { TonalCard } from '../ui/TonalCard';
 
+/** "Recommendations" must fit on one line of the smallest phone. */
+const HEADLINE_FONT_SCALE_LIMIT = 1.08;
+
 /** Home's three summaries of `week`. Each opens its section of Week Detail. */
 export function WeekCards({ week }: { week: number }): ReactElement {
   const { t } = useTranslation();
@@ -80,14 +83,20 @@ function WeekCard({
       <View style={styles.header}>
         <View style={styles.picture}>{picture}</View>
         <View style={styles.titles}>
-          <AppText variant="overline" color={tone}>
-            {label}
-          </AppText>
-          <AppText variant="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+          <View style={styles.labelRow}>
+            <AppText
+              variant="overline"
+              color={tone}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+            >
+              {label}
+            </AppText>
+            <Icon name="chevron-right" color={tone} size={22} />
+          </View>
+          <AppText variant="heading" maxFontSizeMultiplier={HEADLINE_FONT_SCALE_LIMIT}>
             {headline}
           </AppText>
         </View>
-        <Icon name="chevron-right" color={tone} />
       </View>
       {children}
     </TonalCard>
@@ -111,4 +120,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   titles: { flex: 1 },
+  labelRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: -spacing.xs,
+  },
 }));

@@ -117,7 +117,7 @@ const WeekStripItem = memo(function WeekStripItem({
         <View style={[styles.circle, isOnHero && styles.onHero, isCurrent && styles.current]}>
           <AppText
             variant="bodyLarge"
-            color={isOnHero ? 'onHeroMuted' : 'textMuted'}
+            color={isOnHero ? 'onHero' : 'textMuted'}
             maxFontSizeMultiplier={1.2}
           >
             {week}

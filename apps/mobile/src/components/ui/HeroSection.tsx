@@ -22,7 +22,7 @@ export function HeroSection({ children }: { children: ReactNode }): ReactElement
 
 const useStyles = createThemedStyles(({ colors }) => ({
   // The content that follows starts inside the rounded edge.
-  section: { marginBottom: spacing.lg - radii.panel },
+  section: { marginBottom: spacing.lg - radii.panel, backgroundColor: colors.heroEnd },
   // iOS shows the area above the content while a scroll view bounces.
   overscrollFill: {
     position: 'absolute',

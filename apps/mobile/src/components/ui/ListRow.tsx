@@ -1,7 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { CONTROL_HEIGHT, createThemedStyles, fonts, spacing } from '../../theme';
+import {
+  CONTROL_HEIGHT,
+  createThemedStyles,
+  DEFAULT_FONT_SCALE_LIMIT,
+  fonts,
+  ROW_FONT_SCALE_LIMIT,
+  spacing,
+} from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -29,6 +36,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const hasChevron = onPress !== undefined && !isDestructive;
+  const fontScaleLimit = leading ? ROW_FONT_SCALE_LIMIT : DEFAULT_FONT_SCALE_LIMIT;
   const content = (
     <>
       {leading}
@@ -36,12 +44,17 @@ export function ListRow({
         <View style={styles.titles}>
           <AppText
             variant="label"
+            maxFontSizeMultiplier={fontScaleLimit}
             color={isDestructive ? 'critical' : 'textStrong'}
             style={!leading && subtitle === undefined && styles.settingTitle}
           >
             {title}
           </AppText>
-          {subtitle !== undefined && <AppText variant="caption">{subtitle}</AppText>}
+          {subtitle !== undefined && (
+            <AppText variant="caption" maxFontSizeMultiplier={fontScaleLimit}>
+              {subtitle}
+            </AppText>
+          )}
         </View>
         {value !== undefined && <AppText color="textMuted">{value}</AppText>}
       </View>

@@ -61,8 +61,13 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createThemedStyles(({ colors, isDark }) => ({
-  track: { flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.accentSoft },
-  segment: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_TARGET, padding: spacing.xs },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radii.card,
+    backgroundColor: colors.accentSoft,
+  },
+  segment: { flexGrow: 1, minHeight: MIN_TOUCH_TARGET, padding: spacing.xs },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',

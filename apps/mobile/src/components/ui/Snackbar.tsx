@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, type ReactNode, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -37,10 +37,18 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible ? <Snackbar {...props} /> : null,
 };
 
-export function SnackbarHost(): ReactElement {
+/** Sets the height of the bar that the snackbar must stay above; 0 when there is none. */
+export const SetBottomBarHeightContext = createContext<(height: number) => void>(() => undefined);
+
+export function SnackbarHost({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
+  const [bottomBarHeight, setBottomBarHeight] = useState(0);
+  const bottomOffset = Math.max(insets.bottom, bottomBarHeight) + spacing.sm;
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + spacing.sm} />
+    <SetBottomBarHeightContext value={setBottomBarHeight}>
+      {children}
+      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />
+    </SetBottomBarHeightContext>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,20 +10,25 @@ import { ActionButton } from '../../components/ui/ActionButton';
 import { AppText } from '../../components/ui/AppText';
 import { BrandMark } from '../../components/ui/BrandMark';
 import { Footnote } from '../../components/ui/Footnote';
+import { FullMoon } from '../../components/ui/FullMoon';
 import { GradientFill } from '../../components/ui/GradientFill';
 import { LightStatusBar } from '../../components/ui/LightStatusBar';
 import { clamp } from '../../domain/clamp';
 import { MOON_COUNT } from '../../domain/gestation';
+import type { RootStackParamList } from '../../navigators/routes';
 import { spacing, useTheme } from '../../theme';
 
 const ILLUSTRATED_WEEK = 22;
 /** The height of the logo, text and buttons, which share the screen with the image. */
 const SURROUNDING_HEIGHT = 560;
 
-export function WelcomeScreen(): ReactElement {
+export function WelcomeScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<RootStackParamList, 'Welcome'>): ReactElement {
+  const { isAfterDeletion } = route.params;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const imageSize = clamp(height - SURROUNDING_HEIGHT, 140, 270);
@@ -33,13 +38,17 @@ export function WelcomeScreen(): ReactElement {
       <GradientFill colors={[colors.heroStart, colors.heroEnd]} />
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <View style={styles.brand}>
-          <BrandMark height={32} />
+          {!isAfterDeletion && <BrandMark height={32} />}
           <AppText variant="heading" color="onHero">
             {t('common.appName')}
           </AppText>
         </View>
         <MoonPhaseRing centerSize={imageSize} litCount={MOON_COUNT} isInProgress>
-          <FloatingWeekImage week={ILLUSTRATED_WEEK} size={imageSize} />
+          {isAfterDeletion ? (
+            <FullMoon diameter={imageSize * 0.86} />
+          ) : (
+            <FloatingWeekImage week={ILLUSTRATED_WEEK} size={imageSize} />
+          )}
         </MoonPhaseRing>
         <View style={styles.column}>
           <AppText role="heading" variant="display" color="onHero" align="center">
