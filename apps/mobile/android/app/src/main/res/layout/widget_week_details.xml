@@ -24,6 +24,7 @@
         android:layout_weight="1" />
 
     <LinearLayout
+        android:id="@+id/widget_size_row"
         android:layout_width="match_parent"
         android:layout_height="wrap_content"
         android:baselineAligned="false"
@@ -51,6 +52,7 @@
         android:layout_height="18dp" />
 
     <FrameLayout
+        android:id="@+id/widget_progress"
         android:layout_width="match_parent"
         android:layout_height="6dp"
         android:layout_marginTop="5dp">

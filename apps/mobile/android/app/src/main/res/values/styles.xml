@@ -21,6 +21,7 @@
     <!-- TalkBack reads the root's description instead of these views. -->
     <style name="WidgetContent" parent="WidgetRoot">
         <item name="android:baselineAligned">false</item>
+        <item name="android:clipToPadding">false</item>
         <item name="android:importantForAccessibility">noHideDescendants</item>
         <item name="android:padding">@dimen/widget_padding</item>
     </style>
