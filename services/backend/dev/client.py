@@ -70,7 +70,8 @@ class InstallClient:
     def send_partial_body(
         self, photo_id: UUID, headers: dict[str, str], body: bytes, remaining_body: bytes = b""
     ) -> PartialUpload:
-        connection = HTTPConnection(self.http.base_url.host, self.http.base_url.port, timeout=10)
+        url = self.http.base_url
+        connection = HTTPConnection(url.host, url.port, timeout=self.http.timeout.read)
         connection.request("PUT", self.get_photo_path(photo_id), body, self.headers | headers)
         return PartialUpload(connection, remaining_body)
 

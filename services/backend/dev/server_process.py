@@ -1,12 +1,12 @@
 """Runs a uvicorn process for tests and benchmarks."""
 
 import os
-import socket
+import re
 import subprocess
 import sys
 import time
 from collections.abc import Callable, Iterator, Mapping, Sequence
-from contextlib import contextmanager, suppress
+from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -14,8 +14,7 @@ import httpx
 
 from dev.database import PROJECT_DIRECTORY
 
-HOST = "127.0.0.1"
-PORT_RANGE = range(8100, 8200)
+STARTUP_LOG_PATTERN = re.compile(r"Uvicorn running on (\S+) ")
 
 
 @dataclass(frozen=True)
@@ -32,15 +31,8 @@ def wait_until(condition: Callable[[], object], timeout_seconds: float = 30) -> 
         time.sleep(0.01)
 
 
-def bind_free_port() -> socket.socket:
-    for port in PORT_RANGE:
-        with suppress(OSError):
-            return socket.create_server((HOST, port))
-    raise RuntimeError(f"No port in {PORT_RANGE} is free.")
-
-
-def create_http_client(port: int) -> httpx.Client:
-    return httpx.Client(base_url=f"http://{HOST}:{port}", timeout=60, trust_env=False)
+def create_http_client(base_url: str) -> httpx.Client:
+    return httpx.Client(base_url=base_url, timeout=60, trust_env=False)
 
 
 @contextmanager
@@ -51,9 +43,7 @@ def run_server_process(
     command_prefix: Sequence[str] = (),
 ) -> Iterator[ServerProcess]:
     """Serve `factory` with `environment` until the block ends, then send SIGKILL."""
-    with bind_free_port() as listener:
-        port = listener.getsockname()[1]
-    command = [sys.executable, "-m", "uvicorn", "--factory", factory, "--port", str(port)]
+    command = [sys.executable, "-m", "uvicorn", "--factory", factory, "--port", "0", "--ws", "none"]
     with log_path.open("wb") as log_file:
         process = subprocess.Popen(
             [*command_prefix, *command],
@@ -63,14 +53,14 @@ def run_server_process(
             stderr=subprocess.STDOUT,
         )
 
-    def is_listening() -> bool:
+    def find_base_urls() -> list[str]:
         if process.poll() is not None:
             raise RuntimeError(f"The server exited during startup:\n{log_path.read_text()}")
-        return "Uvicorn running on" in log_path.read_text()
+        return STARTUP_LOG_PATTERN.findall(log_path.read_text())
 
     try:
-        wait_until(is_listening)
-        with create_http_client(port) as http:
+        wait_until(find_base_urls)
+        with create_http_client(find_base_urls()[0]) as http:
             yield ServerProcess(process, http)
     finally:
         process.kill()

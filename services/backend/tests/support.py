@@ -15,7 +15,7 @@ from app.main import create_app
 from app.models import Install
 from app.settings import Settings
 from dev.database import drop_database, get_database_url, prepare_database
-from dev.server_process import bind_free_port, create_http_client, run_server_process, wait_until
+from dev.server_process import create_http_client, run_server_process, wait_until
 
 
 @dataclass(frozen=True)
@@ -74,17 +74,18 @@ def run_server_thread(database_url, storage_directory, **overrides):
         **{"min_free_bytes": 0, **overrides},
     )
     server = uvicorn.Server(
-        uvicorn.Config(create_app(settings), log_config=None, timeout_graceful_shutdown=1)
+        uvicorn.Config(create_app(settings), port=0, log_config=None, timeout_graceful_shutdown=1)
     )
-    with bind_free_port() as listener, create_http_client(listener.getsockname()[1]) as http:
-        thread = Thread(target=server.run, args=([listener.dup()],))
-        thread.start()
-        try:
-            wait_until(lambda: server.started)
+    thread = Thread(target=server.run)
+    thread.start()
+    try:
+        wait_until(lambda: server.started)
+        host, port = server.servers[0].sockets[0].getsockname()
+        with create_http_client(f"http://{host}:{port}") as http:
             yield Server(http, database_url, storage_directory)
-        finally:
-            server.should_exit = True
-            thread.join()
+    finally:
+        server.should_exit = True
+        thread.join()
 
 
 def assert_error(response, status_code, code):
