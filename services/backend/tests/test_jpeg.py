@@ -3,7 +3,7 @@ import io
 import pytest
 from PIL import Image
 
-from app.jpeg import is_complete_jpeg
+from app.jpeg import MAX_HEADER_BYTES, is_complete_jpeg
 from dev.sample_photos import create_jpeg
 
 
@@ -23,6 +23,11 @@ def insert_thumbnail(jpeg):
     return jpeg[:2] + b"\xff\xe1" + (len(payload) + 2).to_bytes(2) + payload + jpeg[2:]
 
 
+def pad_header(jpeg, fill_byte_count):
+    """Insert fill bytes, which may precede any marker, before the start-of-scan marker."""
+    return jpeg.replace(b"\xff\xda", b"\xff" * fill_byte_count + b"\xff\xda", 1)
+
+
 def set_maximum_dimensions(jpeg):
     height_offset = jpeg.index(b"\xff\xc0") + 5
     return jpeg[:height_offset] + b"\xff\xff\xff\xff" + jpeg[height_offset + 4 :]
@@ -38,6 +43,7 @@ COMPLETE_FILES = {
     "with a thumbnail": insert_thumbnail(create_jpeg()),
     "motion photo": create_jpeg() + b"\x00\x00\x00\x18ftypmp42" + bytes(10_000),
     "multi-picture": create_multi_picture_jpeg(),
+    "header under the limit": pad_header(create_jpeg(), MAX_HEADER_BYTES - 1024),
 }
 INVALID_FILES = {
     "empty": b"",
@@ -50,6 +56,7 @@ INVALID_FILES = {
     "truncated multi-picture with a thumbnail": insert_thumbnail(
         truncate_first_scan(create_multi_picture_jpeg())
     ),
+    "header over the limit": pad_header(create_jpeg(), MAX_HEADER_BYTES),
     "decompression bomb": set_maximum_dimensions(create_jpeg()),
 }
 
