@@ -70,6 +70,7 @@ async function openNewPhotoForm(page: Page) {
   await openBackedUpDiary(page);
   await pressButton(page, 'Add a photo');
   await chooseFile(page, await drawJpeg(page));
+  await expect(getButton(page, 'Save photo')).toBeInViewport({ ratio: 1 });
   await page.getByLabel('Caption (optional)').fill('Halfway there!');
 }
 
@@ -237,6 +238,7 @@ export const photoStates: ScreenStates = {
   async 'photos-cloud-keep'(page) {
     await openBackupSettings(page);
     await confirmDeleteAllData(page);
+    await expect(getButton(page, 'Delete cloud photos')).toBeInViewport({ ratio: 1 });
     await pressButton(page, 'Keep them in the cloud');
     await expectText(page, 'I’ve saved it');
   },

@@ -68,6 +68,12 @@ it("does not take a captive portal's page for a successful delete", async () => 
   await expect(photoStore.removeAll(IDENTITY, signal)).rejects.toThrow('JSON');
 });
 
+it('rejects a success response without the expected fields', async () => {
+  const { photoStore } = createStore(200, '{}');
+
+  await expect(photoStore.upload(IDENTITY, UPLOAD, signal)).rejects.toThrow('remoteId');
+});
+
 it('downloads through the given function', async () => {
   const { photoStore, downloadFile } = createStore(200, '');
 

@@ -2,6 +2,7 @@ import type { paths } from '@tenmoons/contracts';
 import createClient from 'openapi-fetch';
 
 import type { PhotoStore } from '../services/photoStore';
+import { currentInstallSchema, photoListSchema, uploadResultSchema } from './responseSchemas';
 import { toPhotoStoreError } from './toPhotoStoreError';
 
 export interface DownloadRequest {
@@ -52,7 +53,7 @@ export function createHttpPhotoStore(options: HttpPhotoStoreOptions): PhotoStore
         bodySerializer: () => form,
         signal,
       });
-      return requireBody(data).remoteId;
+      return uploadResultSchema.parse(data).remoteId;
     },
 
     async remove({ installId, recoveryCode }, remoteId, signal) {
@@ -76,7 +77,7 @@ export function createHttpPhotoStore(options: HttpPhotoStoreOptions): PhotoStore
         headers: getHeaders(recoveryCode),
         signal,
       });
-      return requireBody(data).installId;
+      return currentInstallSchema.parse(data).installId;
     },
 
     async list({ installId, recoveryCode }, signal) {
@@ -85,7 +86,7 @@ export function createHttpPhotoStore(options: HttpPhotoStoreOptions): PhotoStore
         headers: getHeaders(recoveryCode),
         signal,
       });
-      return requireBody(data).photos;
+      return photoListSchema.parse(data).photos;
     },
 
     async download({ installId, recoveryCode }, { remoteId, fileUri }, signal) {
@@ -104,11 +105,4 @@ export function createHttpPhotoStore(options: HttpPhotoStoreOptions): PhotoStore
 
 function getHeaders(recoveryCode: string): Record<string, string> {
   return { Authorization: `Bearer ${recoveryCode}` };
-}
-
-function requireBody<Body>(body: Body | undefined): Body {
-  if (body === undefined) {
-    throw new Error('The photo server answered with a success status and an empty body.');
-  }
-  return body;
 }

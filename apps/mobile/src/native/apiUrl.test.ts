@@ -1,22 +1,24 @@
+import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 
-import { transformFileSync } from '@babel/core';
+const SCRIPT = `console.log(require('@babel/core').transformFileSync('src/native/apiUrl.ts').code)`;
 
-function compileApiUrl(envName: string, apiUrl: string) {
-  jest.replaceProperty(process, 'env', { ...process.env, TENMOONS_API_URL: apiUrl });
-  const cwd = path.join(__dirname, '../..');
-  return transformFileSync(path.join(__dirname, 'apiUrl.ts'), { cwd, envName })!.code;
+/** Runs in its own process, because Jest would inline the variable in the Babel config itself. */
+function compileApiUrl(babelEnvironment: string, apiUrl: string) {
+  return spawnSync(process.execPath, ['--eval', SCRIPT], {
+    cwd: path.join(__dirname, '../..'),
+    env: { BABEL_ENV: babelEnvironment, TENMOONS_API_URL: apiUrl },
+    encoding: 'utf8',
+  });
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 it.each(['', 'http://photos.example.com'])('refuses a release bundle with address %j', (apiUrl) => {
-  expect(() => compileApiUrl('production', apiUrl)).toThrow('https:// TENMOONS_API_URL');
+  expect(compileApiUrl('production', apiUrl).stderr).toContain(`but it is "${apiUrl}"`);
 });
 
 it.each([
   ['production', 'https://photos.example.com'],
   ['development', 'http://192.168.1.20:8000'],
-])('inlines the address in a %s bundle', (envName, apiUrl) => {
-  expect(compileApiUrl(envName, apiUrl)).toContain(apiUrl);
+])('inlines the address in a %s bundle', (babelEnvironment, apiUrl) => {
+  expect(compileApiUrl(babelEnvironment, apiUrl).stdout).toContain(apiUrl);
 });

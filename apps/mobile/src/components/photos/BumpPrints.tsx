@@ -10,6 +10,8 @@ import { Illustration } from '../ui/Illustration';
 
 const DESIGN_WIDTH = 390;
 const DISC_DIAMETER = 258;
+/** On a shorter screen the prints would push the buttons below them out of view. */
+const MIN_WINDOW_HEIGHT = 640;
 
 /** In drawing order, with sizes and offsets for a screen of `DESIGN_WIDTH`. */
 const PRINTS = [
@@ -19,11 +21,15 @@ const PRINTS = [
 ];
 
 /** Three photo prints of a growing bump. It must not appear after a loss. */
-export function BumpPrints(): ReactElement {
+export function BumpPrints(): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const scale = Math.min(1, useWindowDimensions().width / DESIGN_WIDTH);
+  const { width, height } = useWindowDimensions();
+  if (height < MIN_WINDOW_HEIGHT) {
+    return null;
+  }
+  const scale = Math.min(1, width / DESIGN_WIDTH);
   const diameter = DISC_DIAMETER * scale;
   return (
     <View aria-hidden style={[styles.disc, { width: diameter, height: diameter }]}>

@@ -47,5 +47,11 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
   picture: { alignItems: 'center', marginBottom: spacing.lg },
   message: { marginHorizontal: spacing.lg },
-  actions: { gap: spacing.md, marginTop: spacing.lg, marginHorizontal: spacing.xl },
+  actions: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 302,
+    gap: spacing.md,
+    marginTop: spacing.lg,
+  },
 });
