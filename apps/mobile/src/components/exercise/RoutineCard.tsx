@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Routine } from '../../content/routines';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { spacing } from '../../theme';
+import { ROW_FONT_SCALE_LIMIT, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -22,14 +21,15 @@ const MAX_IMAGE_WIDTH = 112;
 
 export function RoutineCard({ routine, onPress }: RoutineCardProps): ReactElement {
   const window = useWindowDimensions();
-  const hasLargeText = useHasLargeText();
   const imageWidth = Math.min(window.width - RESERVED_WIDTH, MAX_IMAGE_WIDTH);
   return (
     <PressableScale onPress={() => onPress()}>
-      <Card style={[styles.card, hasLargeText && styles.textOnlyCard]}>
-        {!hasLargeText && <PoseImage imageKey={routine.image} width={imageWidth} />}
+      <Card style={styles.card}>
+        <PoseImage imageKey={routine.image} width={imageWidth} />
         <View style={styles.text}>
-          <AppText variant="subheading">{routine.name}</AppText>
+          <AppText variant="subheading" maxFontSizeMultiplier={ROW_FONT_SCALE_LIMIT}>
+            {routine.name}
+          </AppText>
           <RoutineDetails routine={routine} />
         </View>
         <IconTile icon="play" shape="circle" />
@@ -46,6 +46,5 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingRight: spacing.md,
   },
-  textOnlyCard: { padding: spacing.lg },
   text: { flex: 1, gap: 2 },
 });

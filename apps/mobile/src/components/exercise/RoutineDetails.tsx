@@ -10,7 +10,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { formatDate } from '../../i18n/dateText';
 import { selectCurrentDate } from '../../store/currentDateSlice';
 import { selectLastFinishedTimes } from '../../store/exercise/exerciseSessionsSlice';
-import { spacing } from '../../theme';
+import { ROW_FONT_SCALE_LIMIT, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { StatusBadge } from '../ui/StatusBadge';
 
@@ -21,7 +21,7 @@ export function RoutineDetails({ routine }: { routine: Routine }): ReactElement 
   const lastFinishedAt = useAppSelector((state) => selectLastFinishedTimes(state)[routine.id]);
   return (
     <View style={styles.details}>
-      <AppText variant="caption">
+      <AppText variant="caption" maxFontSizeMultiplier={ROW_FONT_SCALE_LIMIT}>
         {t('exercise.length', {
           minutes: getRoutineMinutes(routine),
           stepCount: routine.steps.length,

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Routine } from '../../content/routines';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { spacing } from '../../theme';
+import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../../theme';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { TonalCard } from '../ui/TonalCard';
@@ -17,7 +16,7 @@ interface SuggestedRoutineCardProps {
 }
 
 /** The part of the window's width that the gutters, the padding and the text need. */
-const RESERVED_WIDTH = 204;
+const RESERVED_WIDTH = 212;
 const MAX_IMAGE_WIDTH = 220;
 
 export function SuggestedRoutineCard({
@@ -26,14 +25,15 @@ export function SuggestedRoutineCard({
 }: SuggestedRoutineCardProps): ReactElement {
   const { t } = useTranslation();
   const window = useWindowDimensions();
-  const hasLargeText = useHasLargeText();
   return (
     <TonalCard tone="accent" style={styles.card}>
       <View style={styles.text}>
         <AppText variant="overline" color="accent">
           {t('exercise.tryToday')}
         </AppText>
-        <AppText variant="heading">{routine.name}</AppText>
+        <AppText variant="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>
+          {routine.name}
+        </AppText>
         <RoutineDetails routine={routine} />
         <ActionButton
           label={t('exercise.start')}
@@ -44,12 +44,11 @@ export function SuggestedRoutineCard({
           onPress={onPress}
         />
       </View>
-      {!hasLargeText && (
-        <PoseImage
-          imageKey={routine.image}
-          width={Math.min(window.width - RESERVED_WIDTH, MAX_IMAGE_WIDTH)}
-        />
-      )}
+
+      <PoseImage
+        imageKey={routine.image}
+        width={Math.min(window.width - RESERVED_WIDTH, MAX_IMAGE_WIDTH)}
+      />
     </TonalCard>
   );
 }

@@ -5,8 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { GuideShelf } from '../../content/articles';
 import { getContentImage, ILLUSTRATION_ASPECT_RATIO } from '../../content/images';
 import { SHELVES } from '../../content/shelves';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { spacing } from '../../theme';
+import { COMPACT_FONT_SCALE_LIMIT, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Illustration } from '../ui/Illustration';
 import { TonalCard } from '../ui/TonalCard';
@@ -15,13 +14,13 @@ const COVER_WIDTH = 168;
 
 export function ShelfBanner({ shelf }: { shelf: GuideShelf }): ReactElement {
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
   const { tone, cover } = SHELVES[shelf];
   return (
     <TonalCard tone={tone} style={styles.banner}>
       <AppText
         variant="subheading"
-        style={hasLargeText ? styles.fullWidthDescription : styles.description}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        style={styles.description}
       >
         {t(`guides.shelfDescriptions.${shelf}`)}
       </AppText>
@@ -44,5 +43,4 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
   },
   description: { flexGrow: 1, flexBasis: 130 },
-  fullWidthDescription: { width: '100%' },
 });

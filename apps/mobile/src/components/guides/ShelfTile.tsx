@@ -8,7 +8,7 @@ import { getContentImage } from '../../content/images';
 import { getShelfIconKey, SHELVES } from '../../content/shelves';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsAfterLoss } from '../../store/pregnanciesSlice';
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles, ROW_FONT_SCALE_LIMIT, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Illustration } from '../ui/Illustration';
 import { TonalCard } from '../ui/TonalCard';
@@ -49,8 +49,10 @@ export function ShelfTile({ shelf, isWide = false }: ShelfTileProps): ReactEleme
           width={ICON_SIZE}
         />
       </View>
-      <AppText variant="label">{t(`guides.shelves.${shelf}`)}</AppText>
-      <AppText variant="caption" color={tone}>
+      <AppText variant="label" maxFontSizeMultiplier={ROW_FONT_SCALE_LIMIT}>
+        {t(`guides.shelves.${shelf}`)}
+      </AppText>
+      <AppText variant="caption" color={tone} maxFontSizeMultiplier={ROW_FONT_SCALE_LIMIT}>
         {t('guides.articleCount', { count: getShelfArticles(shelf).length })}
       </AppText>
     </TonalCard>
