@@ -1,13 +1,14 @@
 """The scheduled job that deletes the files that a crash left without a row.
 
 A missing row alone is no reason to delete a file: the database may be empty or restored from an
-older backup. A file is deleted only when the database proves that it is obsolete. Such proof is
-permanent, so the job needs no lock and several processes can run it at once.
+older backup. The job also requires a tombstone, another file for the same photo, or the staged
+name of an upload that was never acknowledged. It needs no lock, so several processes can run it.
 """
 
 import asyncio
 import logging
 import time
+from collections.abc import Collection
 from contextlib import suppress
 from datetime import timedelta
 from pathlib import Path
@@ -27,9 +28,14 @@ logger = logging.getLogger(__name__)
 
 async def delete_orphaned_files(sessions: SessionFactory, storage: PhotoStorage) -> None:
     staged_paths = await asyncio.to_thread(_list_directory, storage.staging_directory)
-    deleted_count = await asyncio.to_thread(_delete_old_files, staged_paths)
+    old_staged_paths = set(await asyncio.to_thread(_select_old_files, staged_paths))
+    deleted_count = 0
     for install_id in await asyncio.to_thread(_list_install_ids, storage):
-        deleted_count += await _clean_install_directory(sessions, storage, install_id)
+        deleted_count += await _clean_install_directory(
+            sessions, storage, install_id, old_staged_paths
+        )
+    # Last, so that the staged names remain for the next run if this one fails.
+    deleted_count += await asyncio.to_thread(_delete_files, old_staged_paths)
     logger.info("Deleted %d orphaned files", deleted_count)
 
 
@@ -42,9 +48,9 @@ async def run_cleanup_job(sessions: SessionFactory, storage: PhotoStorage) -> No
 
 
 async def _clean_install_directory(
-    sessions: SessionFactory, storage: PhotoStorage, install_id: UUID
+    sessions: SessionFactory, storage: PhotoStorage, install_id: UUID, old_staged_paths: set[Path]
 ) -> int:
-    """Delete the files of a deleted install, of deleted photos and of superseded attempts."""
+    """Delete the files of a deleted install, of deleted photos and of failed attempts."""
     paths = await asyncio.to_thread(_list_directory, storage.get_install_directory(install_id))
     async with sessions.begin() as session:
         is_deleted = await session.scalar(
@@ -67,9 +73,14 @@ async def _clean_install_directory(
     obsolete_paths = [
         path
         for path in paths
-        if path.name.partition(".")[0] in known_ids and path.name not in referenced_names
+        if path.name not in referenced_names
+        and (
+            path.name.partition(".")[0] in known_ids
+            or storage.get_staged_path(install_id, path.name) in old_staged_paths
+        )
     ]
-    return await asyncio.to_thread(_delete_old_files, obsolete_paths)
+    old_paths = await asyncio.to_thread(_select_old_files, obsolete_paths)
+    return await asyncio.to_thread(_delete_files, old_paths)
 
 
 def _list_directory(directory: Path) -> list[Path]:
@@ -88,12 +99,17 @@ def _list_install_ids(storage: PhotoStorage) -> list[UUID]:
     return install_ids
 
 
-def _delete_old_files(paths: list[Path]) -> int:
+def _select_old_files(paths: list[Path]) -> list[Path]:
     cutoff_time = time.time() - MIN_ORPHAN_AGE.total_seconds()
-    deleted_count = 0
+    old_paths = []
     for path in paths:
         with suppress(FileNotFoundError):
             if path.stat().st_mtime < cutoff_time:
-                path.unlink()
-                deleted_count += 1
-    return deleted_count
+                old_paths.append(path)
+    return old_paths
+
+
+def _delete_files(paths: Collection[Path]) -> int:
+    for path in paths:
+        path.unlink(missing_ok=True)
+    return len(paths)

@@ -36,7 +36,7 @@ UPLOAD_STATE_QUERY = select(
         PhotoTombstone.photo_id == bindparam("photo_id"),
     )
     .label("is_deleted"),
-    func.bool_or(Photo.id == bindparam("photo_id")).label("is_stored"),
+    func.max(Photo.file_name).filter(Photo.id == bindparam("photo_id")).label("stored_file_name"),
     func.count(Photo.id).label("photo_count"),
     func.coalesce(func.sum(Photo.size_bytes), 0).label("used_bytes"),
 ).where(Photo.install_id == bindparam("install_id"))
@@ -65,7 +65,8 @@ class PhotoService:
         try:
             upload = await receive_body(staged_file.path)
             await asyncio.to_thread(_validate_and_sync, staged_file.path)
-            await self._commit_upload(credentials, photo_id, staged_file, upload)
+            file_name = await self._commit_upload(credentials, photo_id, staged_file, upload)
+            await asyncio.to_thread(self._storage.confirm_file, credentials.install_id, file_name)
         except FileNotFoundError:
             # A concurrent delete removes the staged file; report that, not a storage failure.
             async with self._sessions.begin() as session:
@@ -73,8 +74,7 @@ class PhotoService:
                 await _reject_deleted_photo(session, credentials.install_id, photo_id)
             raise
         finally:
-            # A published file is kept even if COMMIT raised, because the row may exist.
-            await asyncio.to_thread(staged_file.path.unlink, missing_ok=True)
+            await asyncio.to_thread(self._storage.discard_unpublished_file, staged_file)
 
     async def list_photos(self, credentials: Credentials) -> Sequence[Photo]:
         async with self._sessions.begin() as session:
@@ -127,7 +127,8 @@ class PhotoService:
         photo_id: UUID,
         staged_file: StagedFile,
         upload: ReceivedUpload,
-    ) -> None:
+    ) -> str:
+        """Return the name of the photo's file, which an earlier attempt may have stored."""
         async with self._sessions.begin() as session:
             install = await lock_install(session, credentials)
             reject_deleted_install(install)
@@ -137,8 +138,8 @@ class PhotoService:
             state = result.one()
             if state.is_deleted:
                 raise ApiError(ErrorCode.PHOTO_DELETED)
-            if state.is_stored:
-                return
+            if state.stored_file_name is not None:
+                return str(state.stored_file_name)
             if (
                 state.photo_count >= self._settings.max_photos_per_install
                 or state.used_bytes + upload.size_bytes > self._settings.max_bytes_per_install
@@ -156,6 +157,7 @@ class PhotoService:
             )
             await session.flush()
             await asyncio.to_thread(self._storage.publish_file, staged_file)
+        return staged_file.destination.name
 
 
 def _validate_and_sync(path: Path) -> None:

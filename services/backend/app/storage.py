@@ -1,7 +1,10 @@
 """The photo files on disk.
 
-    staging/<installId>.<photoId>.<attempt>.jpg    an upload in progress
+    staging/<installId>.<photoId>.<attempt>.jpg    an upload that is not yet acknowledged
     photos/<installId>/<photoId>.<attempt>.jpg     a complete, validated upload
+
+A file is published as a hard link, and its staged name is removed just before the 200. A staged
+name that remains therefore proves, without the database, that its file was never acknowledged.
 
 Each attempt has its own file name, so no request overwrites another's file, and each name
 contains its ids, so a delete also finds the files of attempts that crashed.
@@ -48,22 +51,34 @@ class PhotoStorage:
     def get_install_directory(self, install_id: UUID) -> Path:
         return self.photos_directory / str(install_id)
 
+    def get_staged_path(self, install_id: UUID, file_name: str) -> Path:
+        return self.staging_directory / f"{install_id}.{file_name}"
+
     def allocate_staged_file(self, install_id: UUID, photo_id: UUID) -> StagedFile:
         """Choose the paths of a new attempt, unless free space is below `min_free_bytes`."""
         self._check_free_space()
         file_name = f"{photo_id}.{secrets.token_hex(8)}.jpg"
         return StagedFile(
-            path=self.staging_directory / f"{install_id}.{file_name}",
+            path=self.get_staged_path(install_id, file_name),
             destination=self.get_install_directory(install_id) / file_name,
         )
 
     def publish_file(self, staged_file: StagedFile) -> None:
-        """Durably move a synced file to its destination. The caller holds the install's lock."""
+        """Durably link a synced file to its destination. The caller holds the install's lock."""
         install_directory = staged_file.destination.parent
         install_directory.mkdir(exist_ok=True)
-        staged_file.path.rename(staged_file.destination)
+        staged_file.destination.hardlink_to(staged_file.path)
         sync_to_disk(install_directory)
         sync_to_disk(self.photos_directory)
+
+    def confirm_file(self, install_id: UUID, file_name: str) -> None:
+        """Remove the staged name of a published file whose row is committed."""
+        self.get_staged_path(install_id, file_name).unlink(missing_ok=True)
+
+    def discard_unpublished_file(self, staged_file: StagedFile) -> None:
+        # A published file is kept even if COMMIT raised, because its row may exist.
+        if not staged_file.destination.exists():
+            staged_file.path.unlink(missing_ok=True)
 
     def delete_photo_files(self, install_id: UUID, photo_id: UUID) -> None:
         self._delete_files(install_id, name_prefix=f"{photo_id}.")

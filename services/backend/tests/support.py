@@ -39,14 +39,14 @@ class Server:
     def open_session(self):
         return Session(create_engine(self.database_url, poolclass=NullPool))
 
-    def run_second_process(self, log_path):
+    def run_second_process(self, log_path, factory="app.main:create_app"):
         """Run the production command on the same database and storage directory."""
         environment = {
             "DATABASE_URL": self.database_url,
             "STORAGE_DIRECTORY": str(self.storage_directory),
             "MIN_FREE_BYTES": "0",
         }
-        return run_server_process(environment, log_path)
+        return run_server_process(environment, log_path, factory)
 
     def start_stalled_upload(self, client, photo_id, content):
         """Send half of a body, and wait until the server is writing it."""

@@ -1,8 +1,12 @@
 import asyncio
 import os
 import time
+from dataclasses import replace
+from unittest.mock import Mock
 from uuid import uuid4
 
+import httpx
+import psycopg
 import pytest
 from apscheduler.triggers.interval import IntervalTrigger
 from sqlalchemy import delete
@@ -12,7 +16,7 @@ from app.database import SessionFactory, create_database_engine
 from app.models import Photo
 from app.storage import PhotoStorage
 from dev.server_process import wait_until
-from tests.support import create_temporary_database
+from tests.support import assert_error, create_temporary_database
 
 
 @pytest.fixture
@@ -24,14 +28,36 @@ def server(start_server):
 @pytest.fixture
 def stored_path(server, client, stored_photo_id):
     [path] = server.list_files(client)
-    return write_old_file(path, path.read_bytes())
+    backdate_files([path])
+    return path
 
 
-def write_old_file(path, content=b"orphan"):
-    path.parent.mkdir(exist_ok=True)
-    path.write_bytes(content)
+@pytest.fixture
+def crash_upload(server, client, photo_id, jpeg, tmp_path):
+    """Upload `photo_id` to a process of `factory_name` in `tests.crashing_server`."""
+
+    def upload(factory_name):
+        factory = f"tests.crashing_server:{factory_name}"
+        with (
+            server.run_second_process(tmp_path / "server.log", factory) as process,
+            pytest.raises(httpx.TransportError),
+        ):
+            replace(client, http=process.http).upload_photo(photo_id, jpeg)
+
+    return upload
+
+
+def backdate_files(paths):
+    assert paths
     modified_time = time.time() - 2 * MIN_ORPHAN_AGE.total_seconds()
-    os.utime(path, (modified_time, modified_time))
+    for path in paths:
+        os.utime(path, (modified_time, modified_time))
+
+
+def write_old_file(path):
+    path.parent.mkdir(exist_ok=True)
+    path.write_bytes(b"orphan")
+    backdate_files([path])
     return path
 
 
@@ -61,6 +87,58 @@ def test_upload_in_progress_is_kept(server, client, photo_id, jpeg):
     run_cleanup(server)
 
     assert upload.finish().status_code == 200
+
+
+def test_file_of_a_kill_before_commit_is_deleted(server, client, crash_upload):
+    crash_upload("create_app_killed_before_commit")
+    backdate_files(server.list_files(client))
+
+    run_cleanup(server)
+
+    assert server.list_files(client) == []
+
+
+def test_recent_file_without_a_row_is_kept(server, client, crash_upload):
+    crash_upload("create_app_killed_before_commit")
+    paths = server.list_files(client)
+
+    run_cleanup(server)
+
+    assert server.list_files(client) == paths
+
+
+def test_file_of_a_failed_commit_is_deleted(server, client, photo_id, jpeg, monkeypatch):
+    upload = server.start_stalled_upload(client, photo_id, jpeg)
+    with monkeypatch.context() as patch:
+        patch.setattr(psycopg.AsyncConnection, "commit", Mock(side_effect=psycopg.OperationalError))
+        assert_error(upload.finish(), 503, "database_unavailable")
+    backdate_files(server.list_files(client))
+
+    run_cleanup(server)
+
+    assert server.list_files(client) == []
+
+
+def test_photo_of_a_kill_after_commit_is_kept(server, client, photo_id, jpeg, crash_upload):
+    crash_upload("create_app_killed_after_commit")
+    backdate_files(server.list_files(client))
+
+    run_cleanup(server)
+
+    assert client.download_photo(photo_id).content == jpeg
+
+
+def test_empty_database_keeps_a_photo_that_only_a_retry_acknowledged(
+    server, client, photo_id, jpeg, crash_upload
+):
+    crash_upload("create_app_killed_after_commit")
+    client.upload_photo(photo_id, jpeg).raise_for_status()
+    backdate_files(server.list_files(client))
+
+    with create_temporary_database() as empty_database_url:
+        run_cleanup(server, empty_database_url)
+
+    assert client.download_photo(photo_id).content == jpeg
 
 
 def test_superseded_attempt_is_deleted_and_the_photo_kept(
