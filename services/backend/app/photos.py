@@ -68,7 +68,7 @@ class PhotoService:
             file_name = await self._commit_upload(credentials, photo_id, staged_file, upload)
             await asyncio.to_thread(self._storage.confirm_file, credentials.install_id, file_name)
         except FileNotFoundError:
-            # A concurrent delete removes the staged file; report that, not a storage failure.
+            # A concurrent delete removes the file; report that, not a storage failure.
             async with self._sessions.begin() as session:
                 await authorize_upload(session, credentials)
                 await _reject_deleted_photo(session, credentials.install_id, photo_id)

@@ -72,7 +72,8 @@ class PhotoStorage:
         sync_to_disk(self.photos_directory)
 
     def confirm_file(self, install_id: UUID, file_name: str) -> None:
-        """Remove the staged name of a published file whose row is committed."""
+        """Require the file of a committed row to exist, and remove its staged name."""
+        (self.get_install_directory(install_id) / file_name).stat()
         self.get_staged_path(install_id, file_name).unlink(missing_ok=True)
 
     def discard_unpublished_file(self, staged_file: StagedFile) -> None:

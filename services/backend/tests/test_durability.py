@@ -42,3 +42,12 @@ def test_file_is_kept_when_the_reply_to_commit_is_lost(server, client, photo_id,
 
     assert_error(response, 503, "database_unavailable")
     assert client.download_photo(photo_id).content == jpeg
+
+
+def test_retry_is_not_acknowledged_when_the_stored_file_is_missing(
+    server, client, stored_photo_id, jpeg
+):
+    [path] = server.list_files(client)
+    path.unlink()
+
+    assert_error(client.upload_photo(stored_photo_id, jpeg), 503, "storage_unavailable")
