@@ -1,3 +1,5 @@
+from unittest.mock import MagicMock
+
 import pytest
 from pydantic import ValidationError
 
@@ -27,6 +29,19 @@ def test_database_url_has_no_default(monkeypatch, tmp_path):
 def test_storage_directory_must_exist(tmp_path):
     with pytest.raises(ValidationError, match="storage_directory"):
         Settings(database_url="postgresql:///photos", storage_directory=tmp_path / "absent")
+
+
+@pytest.mark.parametrize(
+    "provider_getter",
+    ["opentelemetry.trace.get_tracer_provider", "opentelemetry.metrics.get_meter_provider"],
+)
+def test_configured_telemetry_provider_is_not_used(client, photo_id, monkeypatch, provider_getter):
+    provider = MagicMock()
+    monkeypatch.setattr(provider_getter, lambda: provider)
+
+    client.delete_photo(photo_id).raise_for_status()
+
+    assert provider.mock_calls == []
 
 
 def test_cors_is_off_by_default(server):
