@@ -27,9 +27,12 @@ def client_and_log(server, tmp_path_factory):
         assert_error(client.download_photo(PHOTO_ID), 503, "storage_unavailable")
 
         # PostgreSQL quotes the whole failing row in the message of a constraint violation.
-        session.execute(text(f"ALTER TABLE photos ADD CHECK (caption <> '{CAPTION}') NOT VALID"))
+        constraint = f"CONSTRAINT reject_caption CHECK (caption <> '{CAPTION}') NOT VALID"
+        session.execute(text(f"ALTER TABLE photos ADD {constraint}"))
         session.commit()
         response = client.upload_photo(uuid4(), create_jpeg(), caption=CAPTION)
+        session.execute(text("ALTER TABLE photos DROP CONSTRAINT reject_caption"))
+        session.commit()
         assert_error(response, 500, "internal_error")
 
         process.http.get(f"/unknown/{client.install_id}")

@@ -12,7 +12,8 @@ from dev.database import connect_to_cluster
 from tests.support import assert_error, assert_nothing_stored
 
 TERMINATE_CONNECTIONS = text(
-    "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = :name"
+    "SELECT pg_terminate_backend(pid, 30000) FROM pg_stat_activity"
+    " WHERE datname = :name AND usename = current_user"
 )
 
 
