@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { getWeekContent } from '../../content/weeks';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { type Gestation, getGestation, MAX_GESTATIONAL_DAYS } from '../../domain/gestation';
@@ -8,10 +10,17 @@ import { i18n } from '../../i18n';
 import { formatDate } from '../../i18n/dateText';
 import { formatClinicalAge, formatCountdown } from '../../i18n/gestationText';
 
+type LineSettings = Pick<WidgetSettings, 'showDaysLeft' | 'showBabySize'>;
+
+// Translation is most of the cost of a timeline, and these lines repeat across its entries.
+const formatTitle = weakMapMemoize((week: number) => i18n.t('common.week', { week }));
+const formatSubtitle = weakMapMemoize((day: number) => i18n.t('widget.extraDays', { count: day }));
+const formatSizeSentence = weakMapMemoize((size: string) => i18n.t('widget.babySize', { size }));
+
 /** Returns what the widget shows on `date`. */
 export function buildWidgetEntry(
   pregnancy: Pregnancy,
-  settings: WidgetSettings,
+  settings: LineSettings,
   date: CalendarDate,
 ): WidgetEntry {
   if (pregnancy.endReason === 'loss') {
@@ -28,14 +37,13 @@ export function buildWidgetEntry(
   }
 
   const gestation = getGestation(pregnancy.dueDate, date);
-  const title = i18n.t('common.week', { week: gestation.week });
+  const title = formatTitle(gestation.week);
   if (gestation.gestationalDays > MAX_GESTATIONAL_DAYS) {
     // The last entry stays until the app next runs, so it holds no count that could go stale.
     return buildMessageEntry(date, title, i18n.t('widget.pastDueDate'));
   }
 
-  const subtitle =
-    gestation.phase === 'postTerm' ? null : i18n.t('widget.extraDays', { count: gestation.day });
+  const subtitle = gestation.phase === 'postTerm' ? null : formatSubtitle(gestation.day);
   const week = buildWeek(gestation, pregnancy.dueDate, settings);
   const accessibilityLabel = joinSentences([
     subtitle === null ? title : `${title} ${subtitle}`,
@@ -59,7 +67,7 @@ function buildMessageEntry(date: CalendarDate, title: string, subtitle: string):
 function buildWeek(
   gestation: Gestation,
   dueDate: CalendarDate,
-  settings: WidgetSettings,
+  settings: LineSettings,
 ): WidgetWeek {
   const { babySize, images } = getWeekContent(gestation.week);
   const [image = '', , sizeImage = null] = images;
@@ -79,7 +87,7 @@ function buildWeek(
     },
     medium: {
       clinicalAge: formatClinicalAge(gestation),
-      babySize: hasSize ? i18n.t('widget.babySize', { size: babySize }) : null,
+      babySize: hasSize ? formatSizeSentence(babySize) : null,
       countdown:
         countdown !== null && gestation.phase === 'beforeDueDate'
           ? i18n.t('widget.countdownWithDate', {

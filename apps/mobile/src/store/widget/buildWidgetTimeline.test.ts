@@ -93,6 +93,13 @@ describe('an active pregnancy', () => {
     ]);
   });
 
+  it('reuses the entries when only the colour changes', () => {
+    const pregnancy = buildPregnancy(143);
+    const { entries } = buildTimeline(pregnancy, { colour: 'violet' });
+
+    expect(buildTimeline(pregnancy, { colour: 'sage' }).entries).toBe(entries);
+  });
+
   it('has no size in week 3', () => {
     expect(buildTodayEntry(20).week).toMatchObject({
       sizeImage: null,
