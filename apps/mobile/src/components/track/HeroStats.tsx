@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsLayoutNarrow } from '../../hooks/useIsLayoutNarrow';
 import { createThemedStyles, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 
@@ -11,11 +12,17 @@ interface HeroStatsProps {
 /** Figures side by side on the hero gradient. They wrap when large text needs the width. */
 export function HeroStats({ stats }: HeroStatsProps): ReactElement {
   const styles = useStyles();
+  // A figure that wraps would leave its divider at the start of a line.
+  const hasDividers = !useIsLayoutNarrow();
   const equalWidth = { minWidth: `${Math.floor(100 / stats.length)}%` } as const;
   return (
     <View style={styles.row}>
       {stats.map(({ label, value }, index) => (
-        <View key={label} accessible style={[styles.stat, equalWidth, index > 0 && styles.divided]}>
+        <View
+          key={label}
+          accessible
+          style={[styles.stat, equalWidth, hasDividers && index > 0 && styles.divided]}
+        >
           {typeof value === 'string' ? (
             <AppText variant="heading" color="onHero" align="center">
               {value}

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLayoutNarrow } from '../../hooks/useIsLayoutNarrow';
 import { spacing, useTheme } from '../../theme';
 import { CallButton } from '../help/CallButton';
 import { BulletList } from '../ui/BulletList';
@@ -9,7 +10,6 @@ import { IconButton } from '../ui/IconButton';
 import { ModalSheet } from '../ui/ModalSheet';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SheetHeader } from '../ui/SheetHeader';
-import { useIsLayoutNarrow } from './useIsLayoutNarrow';
 
 interface TimerHeaderProps {
   tool: 'kicks' | 'contractions';

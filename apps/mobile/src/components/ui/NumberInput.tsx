@@ -21,7 +21,9 @@ interface NumberInputProps {
 }
 
 const MAX_LENGTH = 7;
-const CHARACTER_WIDTH_EM = 0.54;
+/** The font's widest digit, 0. A narrower input would truncate a value such as 80 on iOS. */
+const CHARACTER_WIDTH_EM = 0.56;
+const CARET_WIDTH = 2;
 /** Font sizes as fractions of the window width, so that the longest valid value fits. */
 const ONE_PART_FONT_RATIO = 0.15;
 const TWO_PART_FONT_RATIO = 0.1;
@@ -73,7 +75,10 @@ export function NumberInput({
                 onChangeText={(text) => onChange({ ...input, [name]: text })}
                 style={[
                   styles.input,
-                  { fontSize, width: input[name].length * fontSize * CHARACTER_WIDTH_EM },
+                  {
+                    fontSize,
+                    width: input[name].length * fontSize * CHARACTER_WIDTH_EM + CARET_WIDTH,
+                  },
                 ]}
               />
               <AppText

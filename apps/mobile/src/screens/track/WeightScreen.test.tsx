@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   buildEndedPregnancy,
@@ -7,7 +8,7 @@ import {
   NOW,
   TODAY,
 } from '../../../test/builders';
-import { pressButton } from '../../../test/renderApp';
+import { pickDate, pressButton } from '../../../test/renderApp';
 import { buildWeightEntry } from '../../../test/trackBuilders';
 import { fireDeleteAction, renderTool } from '../../../test/trackScreens';
 
@@ -21,11 +22,6 @@ async function addWeight(text: string, unitName?: string) {
   await pressButton('Add weight');
   typeWeight(text, unitName);
   await pressButton('Save');
-}
-
-async function pickDate(date: string) {
-  await pressButton(/^Date, /);
-  fireEvent.changeText(screen.getByLabelText('Date picker'), date);
 }
 
 it.each(['68,5', ' 68.5 '])('saves "%s" as 68.5 kg today', async (text) => {
@@ -54,6 +50,13 @@ it('reopens 151 lb as 151 lb', async () => {
   expect(screen.getByLabelText('Weight in pounds')).toHaveDisplayValue('151');
 });
 
+it('announces the weight after a step', async () => {
+  await renderTool('Weight');
+  await pressButton('Add weight');
+  await pressButton('Increase');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('60.1 kg');
+});
+
 it('carries pounds into stones when stepping up', async () => {
   await renderTool('Weight', { preferences: buildPreferences({ unitSystem: 'stones' }) });
   await pressButton('Add weight');
@@ -70,7 +73,7 @@ it.each([
 ])('refuses the date %s', async (date, expectedError) => {
   const { storage } = await renderTool('Weight');
   await pressButton('Add weight');
-  await pickDate(date);
+  await pickDate('Date', date);
   await pressButton('Save');
   expect(screen.getByRole('alert')).toHaveTextContent(expectedError);
   expect(storage.getStored('weightEntries')).toBeUndefined();
@@ -85,6 +88,13 @@ it('keeps the saved entry and the typed weight when a replacement is cancelled',
   expect(screen.getByLabelText('Weight in kilograms')).toHaveDisplayValue('68.4');
 });
 
+it('returns from the replacement question to the typed weight on a back press', async () => {
+  const { backButton } = await renderTool('Weight', { weightEntries: [buildWeightEntry(0, 68)] });
+  await addWeight('68.4');
+  await act(async () => backButton.emitToLatest());
+  expect(screen.getByLabelText('Weight in kilograms')).toHaveDisplayValue('68.4');
+});
+
 it('moves an entry onto an occupied date after confirmation, with its weight unrounded', async () => {
   const movedEntry = buildWeightEntry(1, 67.3);
   const { storage } = await renderTool('Weight', {
@@ -92,7 +102,7 @@ it('moves an entry onto an occupied date after confirmation, with its weight unr
     weightEntries: [buildWeightEntry(0, 68), movedEntry],
   });
   await pressButton(/, Yesterday, week 30$/);
-  await pickDate(TODAY);
+  await pickDate('Date', TODAY);
   await pressButton('Save');
   await pressButton('Replace');
   expect(storage.getStored('weightEntries')).toEqual([{ ...movedEntry, date: TODAY }]);
@@ -105,6 +115,14 @@ it('deletes an entry by accessibility action, and restores it on Undo', async ()
   expect(storage.getStored('weightEntries')).toEqual([]);
   await pressButton('Undo');
   expect(storage.getStored('weightEntries')).toEqual(weightEntries);
+});
+
+it('withdraws Undo when the form opens from the Track tab', async () => {
+  await renderTool('Weight', { weightEntries: [buildWeightEntry(0, 68)] });
+  await fireDeleteAction('68 kg, Today, week 30');
+  await pressButton('Back');
+  await pressButton('Add weight');
+  expect(screen.queryByText('Undo', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 it('describes the chart to screen readers', async () => {

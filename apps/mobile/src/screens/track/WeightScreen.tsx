@@ -10,7 +10,7 @@ import { WeightForm } from '../../components/track/weight/WeightForm';
 import { WeightRow } from '../../components/track/weight/WeightRow';
 import { ModalSheet } from '../../components/ui/ModalSheet';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { hideSnackbar, showSnackbar } from '../../components/ui/Snackbar';
+import { showSnackbar } from '../../components/ui/Snackbar';
 import type { WeightEntry } from '../../domain/weightEntry';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -34,8 +34,6 @@ export function WeightScreen({
   const formTitle = t(editedEntry ? 'track.weight.editTitle' : 'track.weight.addTitle');
 
   const openForm = useCallback((entry: WeightEntry | null) => {
-    // The snackbar would cover the form's Save button.
-    hideSnackbar();
     setEditedEntry(entry);
     setIsFormOpen(true);
   }, []);

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLayoutNarrow } from '../../../hooks/useIsLayoutNarrow';
 import {
   createThemedStyles,
   MIN_TOUCH_TARGET,
@@ -12,7 +13,6 @@ import {
 import { AppText } from '../../ui/AppText';
 import { Icon, type IconName } from '../../ui/Icon';
 import { PressableScale } from '../../ui/PressableScale';
-import { useIsLayoutNarrow } from '../useIsLayoutNarrow';
 
 export interface ToolSummary {
   subtitle: string;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsLayoutNarrow } from '../../../hooks/useIsLayoutNarrow';
 import { ActionButton } from '../../ui/ActionButton';
 import { IconButton } from '../../ui/IconButton';
-import { useIsLayoutNarrow } from '../useIsLayoutNarrow';
 
 export function AddWeightButton({ onPress }: { onPress(): void }): ReactElement {
   const { t } = useTranslation();

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Pregnancy } from '../../../domain/pregnancy';
+import { useIsLayoutNarrow } from '../../../hooks/useIsLayoutNarrow';
 import { radii, spacing } from '../../../theme';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { TonalCard } from '../../ui/TonalCard';
-import { useIsLayoutNarrow } from '../useIsLayoutNarrow';
 
 /** Asks for whichever of height and starting weight `pregnancy` lacks, and opens Settings. */
 export function GainBandPrompt({ pregnancy }: { pregnancy: Pregnancy }): ReactElement {

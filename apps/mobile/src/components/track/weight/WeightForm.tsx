@@ -1,20 +1,20 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getGestation } from '../../../domain/gestation';
 import type { Pregnancy } from '../../../domain/pregnancy';
 import type { WeightEntry } from '../../../domain/weightEntry';
+import { useIsLayoutNarrow } from '../../../hooks/useIsLayoutNarrow';
 import { useWeightScale } from '../../../hooks/useWeightScale';
-import { formatDate } from '../../../i18n/dateText';
 import { formatMeasurement } from '../../../i18n/measurementText';
 import { ActionButton } from '../../ui/ActionButton';
 import { DateField } from '../../ui/DateField';
 import { InlineNotice } from '../../ui/InlineNotice';
 import { NumberInput } from '../../ui/NumberInput';
 import { SheetHeader } from '../../ui/SheetHeader';
-import { SheetMessage } from '../../ui/SheetMessage';
+import { hideSnackbar } from '../../ui/Snackbar';
 import { StatusBadge } from '../../ui/StatusBadge';
-import { useIsLayoutNarrow } from '../useIsLayoutNarrow';
+import { ReplaceEntryQuestion } from './ReplaceEntryQuestion';
 import { useWeightForm } from './useWeightForm';
 
 interface WeightFormProps {
@@ -43,6 +43,9 @@ export function WeightForm({
   const { conflictingEntry } = form;
   const [unconfirmedEntry, setUnconfirmedEntry] = useState<WeightEntry | null>(null);
 
+  // The snackbar would cover the Save button.
+  useEffect(() => hideSnackbar(), []);
+
   const submitForm = (): void => {
     const entry = form.validateEntry();
     if (entry && conflictingEntry) {
@@ -54,25 +57,12 @@ export function WeightForm({
 
   if (unconfirmedEntry && conflictingEntry) {
     return (
-      <>
-        <SheetMessage
-          icon="swap-horizontal"
-          tone="warning"
-          title={t('track.weight.replaceTitle')}
-          message={t('track.weight.replaceMessage', {
-            date: formatDate(form.date, 'dayMonth'),
-            oldWeight: formatMeasurement(conflictingEntry.weightKg, scale),
-            newWeight: formatMeasurement(unconfirmedEntry.weightKg, scale),
-          })}
-        />
-        <ActionButton label={t('track.weight.replace')} onPress={() => onSave(unconfirmedEntry)} />
-        <ActionButton
-          label={t('common.cancel')}
-          variant="plain"
-          isCompact
-          onPress={() => setUnconfirmedEntry(null)}
-        />
-      </>
+      <ReplaceEntryQuestion
+        savedEntry={conflictingEntry}
+        newEntry={unconfirmedEntry}
+        onReplace={() => onSave(unconfirmedEntry)}
+        onCancel={() => setUnconfirmedEntry(null)}
+      />
     );
   }
 

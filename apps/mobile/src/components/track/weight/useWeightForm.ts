@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import type { CalendarDate } from '../../../domain/calendarDate';
 import {
@@ -13,7 +14,7 @@ import { stepWeight, validateWeightDate, type WeightEntry } from '../../../domai
 import { useAppSelector } from '../../../hooks/useStore';
 import { useWeightScale } from '../../../hooks/useWeightScale';
 import { formatDate } from '../../../i18n/dateText';
-import { formatMeasurementError } from '../../../i18n/measurementText';
+import { formatMeasurement, formatMeasurementError } from '../../../i18n/measurementText';
 import { selectCurrentDate } from '../../../store/currentDateSlice';
 import { selectWeightPoints } from '../../../store/track/historySelectors';
 
@@ -69,7 +70,9 @@ export function useWeightForm(
     setDate,
     stepInput(direction) {
       const startKg = weightKg ?? initialKg ?? DEFAULT_STEP_START_KG;
-      setInput(toMeasurementInput(stepWeight(startKg, direction, scale), scale));
+      const steppedKg = stepWeight(startKg, direction, scale);
+      setInput(toMeasurementInput(steppedKg, scale));
+      AccessibilityInfo.announceForAccessibility(formatMeasurement(steppedKg, scale));
     },
     validateEntry() {
       setIsSubmitted(true);
