@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildEndedPregnancy, buildPregnancy, NOW } from '../../../test/builders';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
@@ -44,6 +45,12 @@ it('undoes the last kick', async () => {
   await renderTool('Kicks', { runningKickSession: buildRunningKickSession(1, 4) });
   await pressButton('Undo last kick');
   expect(screen.getByText('3 of 10')).toBeOnTheScreen();
+});
+
+it('announces the count after Undo', async () => {
+  await renderTool('Kicks', { runningKickSession: buildRunningKickSession(1, 4) });
+  await pressButton('Undo last kick');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('3 kicks');
 });
 
 it('keeps the screen awake only during a count', async () => {
@@ -96,6 +103,15 @@ it('shows only the history after the pregnancy has ended', async () => {
   expect(screen.getByText('10 kicks')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Start' })).not.toBeOnTheScreen();
   expect(screen.queryByText(CALL_NOW)).not.toBeOnTheScreen();
+});
+
+it('moves a running count to the history when the pregnancy has ended', async () => {
+  const { storage } = await renderTool('Kicks', {
+    pregnancies: [buildEndedPregnancy(206, 'birth')],
+    runningKickSession: buildRunningKickSession(5, 4),
+  });
+  expect(screen.getByLabelText('4 kicks in 5 min, Today, 08:55')).toBeOnTheScreen();
+  expect(storage.getStored('runningKickSession')).toBeNull();
 });
 
 describe('the 2-hour advice', () => {

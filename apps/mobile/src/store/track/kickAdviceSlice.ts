@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { i18n } from '../../i18n';
 import type { Collection } from '../persistence/collection';
+import { pregnancyStarted } from '../pregnanciesSlice';
 import type { RootState } from '../rootReducer';
 import { isPregnancyEndAction, kickSessionClosed } from './trackActions';
 
@@ -19,6 +20,7 @@ export const kickAdviceSlice = createSlice({
       .addCase(kickSessionClosed, (advice, { payload }) =>
         payload.hasTimedOut ? { kickCount: payload.session.count } : advice,
       )
+      .addCase(pregnancyStarted, () => null)
       .addMatcher(isPregnancyEndAction, () => null);
   },
 });

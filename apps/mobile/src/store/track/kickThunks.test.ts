@@ -6,7 +6,7 @@ import { toTimestamp } from '../../domain/calendarDate';
 import type { KickSession } from '../../domain/kickSession';
 import { HOUR_MS } from '../../domain/timeSpan';
 import { saveStoredData } from '../persistence/storageThunks';
-import { endPregnancy } from '../pregnanciesSlice';
+import { endPregnancy, pregnancyStarted } from '../pregnanciesSlice';
 import {
   enforceKickDeadline,
   finishKickSession,
@@ -74,15 +74,34 @@ it.each([enforceKickDeadline, recordKick, finishKickSession])(
   },
 );
 
-it('discards the running session when the pregnancy ends', async () => {
-  const { store } = await startWithSession(buildRunningKickSession(5, 4));
-  store.dispatch(endPregnancy('loss'));
-  expect(store.getState()).toMatchObject({ runningKickSession: null, kickAdvice: null });
+it.each([
+  [2 * HOUR_MS - 1, null],
+  [2 * HOUR_MS, { kickCount: 4 }],
+])('%i ms after the start, the advice is %j', async (elapsedMs, expectedAdvice) => {
+  const { store } = await startWithSession(buildRunningKickSession(0, 4));
+  jest.setSystemTime(NOW.getTime() + elapsedMs);
+  store.dispatch(enforceKickDeadline());
+  expect(store.getState().kickAdvice).toEqual(expectedAdvice);
+});
+
+it('still times out 2 hours after the clock is set back a day', async () => {
+  const { store } = await startWithSession(buildRunningKickSession(-24 * 60, 4));
+  store.dispatch(enforceKickDeadline());
+  jest.setSystemTime(NOW.getTime() + 2 * HOUR_MS);
+  store.dispatch(enforceKickDeadline());
+  expect(store.getState().kickAdvice).toEqual({ kickCount: 4 });
 });
 
 it('discards unacknowledged advice when the pregnancy ends', async () => {
   const { store } = await startWithSession(buildRunningKickSession(180, 4));
   store.dispatch(enforceKickDeadline());
   store.dispatch(endPregnancy('birth'));
+  expect(store.getState().kickAdvice).toBeNull();
+});
+
+it('carries no advice into a new pregnancy', async () => {
+  const { store } = await startWithSession(buildRunningKickSession(180, 4));
+  store.dispatch(enforceKickDeadline());
+  store.dispatch(pregnancyStarted(buildPregnancy(40)));
   expect(store.getState().kickAdvice).toBeNull();
 });

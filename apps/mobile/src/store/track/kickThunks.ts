@@ -1,5 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 
+import { toTimestamp } from '../../domain/calendarDate';
 import {
   addKick,
   closeKickSession,
@@ -20,11 +21,22 @@ export function startKickSession(): AppThunk {
   };
 }
 
-/** Closes the running session at its deadline if that has passed. Returns it if it still runs. */
+/**
+ * Closes the running session at its deadline if that has passed. Returns it if it still runs. A
+ * session that a corrected device clock has left in the future restarts now, with its kicks.
+ */
 export function enforceKickDeadline(): AppThunk<KickSession | null> {
   return (dispatch, getState) => {
     const session = selectRunningKickSession(getState());
-    if (!session || Date.now() < getKickDeadline(session)) {
+    if (!session) {
+      return null;
+    }
+    if (Date.now() < Date.parse(session.startedAt)) {
+      const restartedSession = { ...session, startedAt: toTimestamp(Date.now()) };
+      dispatch(runningKickSessionChanged(restartedSession));
+      return restartedSession;
+    }
+    if (Date.now() < getKickDeadline(session)) {
       return session;
     }
     const closedSession = closeKickSession(session, getKickDeadline(session));

@@ -4,7 +4,7 @@ import { type KickSession, kickSessionSchema } from '../../domain/kickSession';
 import { i18n } from '../../i18n';
 import type { Collection } from '../persistence/collection';
 import type { RootState } from '../rootReducer';
-import { isPregnancyEndAction, kickSessionClosed, kickSessionReopened } from './trackActions';
+import { kickSessionClosed, kickSessionReopened } from './trackActions';
 
 /** Stored apart from the history, so that a kick rewrites only this session. */
 export const runningKickSessionSlice = createSlice({
@@ -16,8 +16,7 @@ export const runningKickSessionSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addCase(kickSessionClosed, () => null)
-      .addCase(kickSessionReopened, (_session, action) => action.payload)
-      .addMatcher(isPregnancyEndAction, () => null);
+      .addCase(kickSessionReopened, (_session, action) => action.payload);
   },
 });
 

@@ -11,7 +11,6 @@ export const kickSessionClosed = createAction<{ session: KickSession; hasTimedOu
 /** Moves a session from the history back to running. */
 export const kickSessionReopened = createAction<KickSession>('track/kickSessionReopened');
 
-/** Ending a pregnancy discards running timers and pending advice, which no longer apply. */
 export function isPregnancyEndAction(action: UnknownAction): boolean {
   return pregnancyUpdated.match(action) && action.payload.pregnancyStatus === 'ended';
 }

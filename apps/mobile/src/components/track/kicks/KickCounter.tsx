@@ -36,13 +36,16 @@ export function KickCounter(): ReactElement {
     haptics.play('light');
   };
 
+  const announceCount = (count: number): void =>
+    AccessibilityInfo.announceForAccessibility(t('track.kicks.kickCount', { count }));
+
   const handleKick = (): void => {
     const updatedSession = dispatch(recordKick());
     if (!updatedSession) {
       return;
     }
     const { count, status } = updatedSession;
-    AccessibilityInfo.announceForAccessibility(t('track.kicks.kickCount', { count }));
+    announceCount(count);
     haptics.play(status === 'done' ? 'success' : 'medium');
     if (status === 'done') {
       setClosedSession(updatedSession);
@@ -53,6 +56,7 @@ export function KickCounter(): ReactElement {
     if (session) {
       dispatch(undoLastKick(session));
       setClosedSession(null);
+      announceCount(session.count - 1);
     }
   };
 
