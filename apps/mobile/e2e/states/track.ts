@@ -216,7 +216,7 @@ export const trackStates: ScreenStates = {
   'track-contractions-preterm': createToolState(
     'Contractions',
     { contractions: CONTRACTION_HISTORY },
-    /regularly before 37 weeks/,
+    /Regular contractions before 37 weeks/,
   ),
   async 'track-contractions-row-swiped'(page) {
     await openRestingTimer(page);

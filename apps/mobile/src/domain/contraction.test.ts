@@ -19,6 +19,10 @@ describe('findCallReason', () => {
     ['three that average just over 5 minutes apart', [1, 5, 11.1], null],
     ['a last three that are close after wider ones', [1, 5, 9, 30, 50], 'shortInterval'],
     ['four that are 10 minutes apart', [1, 11, 21, 31], null],
+    ['six in exactly 10 minutes', [1, 3, 5, 7, 9, 11], 'highFrequency'],
+    ['six in just over 10 minutes', [1, 3, 5, 7, 9, 11.1], 'shortInterval'],
+    ['six in 10 minutes, then a longer gap', [1, 15, 17, 19, 21, 23, 25], 'highFrequency'],
+    ['a close series, after the clock was set back a day', [-1440, 1, 5, 9], 'shortInterval'],
     ['a close series that ended 59 minutes ago', [59, 63, 67], 'shortInterval'],
     ['a close series that ended over an hour ago', [62, 66, 70], null],
   ])('at 37+0, with %s', (_description, minutesAgo, expectedReason) => {
@@ -61,6 +65,10 @@ describe('summarizeLastHour', () => {
       averageDurationMs: 50_000,
       averageIntervalMs: 7 * MINUTE_MS,
     });
+  });
+
+  it('leaves out a contraction that is in the future after the clock was set back', () => {
+    expect(summarizeLastHour(buildSeries([-1440, 5]), CURRENT_TIME).count).toBe(1);
   });
 
   it('has no averages without contractions', () => {

@@ -2,6 +2,7 @@ import { TODAY } from '../../test/builders';
 import { getScale } from '../domain/measurements';
 import {
   formatChangeValue,
+  formatContractionDuration,
   formatDuration,
   formatGainRange,
   formatRelativeDate,
@@ -17,6 +18,14 @@ it.each([
 ])('formats %i ms as "%s", and rounded as "%s"', (durationMs, expectedText, expectedRounded) => {
   expect(formatDuration(durationMs)).toBe(expectedText);
   expect(formatRoundedDuration(durationMs)).toBe(expectedRounded);
+});
+
+it.each([
+  [61_600, '62 s'],
+  [120_000, '120 s'],
+  [36_000_000, '10 h'],
+])('formats a contraction of %i ms as "%s"', (durationMs, expectedText) => {
+  expect(formatContractionDuration(durationMs)).toBe(expectedText);
 });
 
 it.each([

@@ -4,6 +4,7 @@ import {
   type Timestamp,
   toCalendarDate,
 } from '../domain/calendarDate';
+import { LONG_CONTRACTION_MS } from '../domain/contraction';
 import type { Scale } from '../domain/measurements';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../domain/timeSpan';
 import type { WeightPoint } from '../domain/weightEntry';
@@ -31,6 +32,13 @@ export function formatRoundedDuration(durationMs: number): string {
   return formatDuration(
     durationMs < MINUTE_MS ? durationMs : Math.round(durationMs / MINUTE_MS) * MINUTE_MS,
   );
+}
+
+/** "62 s" up to 2 minutes, and as `formatRoundedDuration` above that. */
+export function formatContractionDuration(durationMs: number): string {
+  return durationMs > LONG_CONTRACTION_MS
+    ? formatRoundedDuration(durationMs)
+    : i18n.t('track.duration.seconds', { count: Math.round(durationMs / SECOND_MS) });
 }
 
 /** "Today", "Yesterday", "28 February", or "20 Aug 2025" for a date a year or more ago. */

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildPreferences, buildPregnancy, NOW } from '../../../test/builders';
 import { advanceTime, pressButton } from '../../../test/renderApp';
@@ -19,6 +20,12 @@ it('lists a timed contraction with its duration and start-to-start interval', as
   ).toBeOnTheScreen();
 });
 
+it('announces the duration when a contraction is stopped', async () => {
+  await renderTool('Contractions', { contractions: [buildContraction(0.5, null)] });
+  await pressButton('Stop contraction');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Lasted 30 s');
+});
+
 it('says to call, beside the standing reasons, once a contraction passes 2 minutes', async () => {
   await renderTool('Contractions', {
     pregnancies: AT_TERM,
@@ -30,19 +37,27 @@ it('says to call, beside the standing reasons, once a contraction passes 2 minut
   expect(screen.getByText(/^Call straight away if your waters break/)).toBeOnTheScreen();
 });
 
-it('dials the maternity unit from the preterm advice', async () => {
+it('gives the clinical age in the preterm advice, because the header reads Week 37', async () => {
+  await renderTool('Contractions', {
+    pregnancies: [buildPregnancy(258)],
+    contractions: [1, 10, 19].map((minutesAgo) => buildContraction(minutesAgo)),
+  });
+  expect(screen.getByText(/^You’re 36 weeks \+ 6 days pregnant/)).toBeOnTheScreen();
+});
+
+it('dials the maternity unit from the advice to call now', async () => {
   const { links } = await renderTool('Contractions', {
     preferences: buildPreferences({ maternityUnitPhone: '020 7946 0000' }),
     contractions: [1, 10, 19].map((minutesAgo) => buildContraction(minutesAgo)),
   });
-  expect(screen.getByText(/regularly before 37 weeks/)).toBeOnTheScreen();
-  await pressButton('Call maternity unit');
+  const [, panelButton] = screen.getAllByRole('button', { name: 'Call maternity unit' });
+  fireEvent.press(panelButton!);
   expect(links.openUrl).toHaveBeenCalledWith('tel:02079460000');
 });
 
 it('gives no 5-minute rule before 37+0', async () => {
   await renderTool('Contractions', { pregnancies: [buildPregnancy(258)] });
-  expect(screen.getByText(/Before 37 weeks, also call now/)).toBeOnTheScreen();
+  expect(screen.getByText(/Before 37 weeks \(Week 38\), also call now/)).toBeOnTheScreen();
   expect(screen.queryByText(/every 5 minutes/)).not.toBeOnTheScreen();
 });
 

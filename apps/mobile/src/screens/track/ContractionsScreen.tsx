@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CallNowPanel } from '../../components/track/contractions/CallNowPanel';
 import { ContractionAdvice } from '../../components/track/contractions/ContractionAdvice';
 import {
   ContractionColumnHeadings,
@@ -11,7 +12,7 @@ import { ContractionTimer } from '../../components/track/contractions/Contractio
 import { HistoryList } from '../../components/track/HistoryList';
 import { TimerHeader } from '../../components/track/TimerHeader';
 import { TimerNotices } from '../../components/track/TimerNotices';
-import { getIntervalMs, isRunning } from '../../domain/contraction';
+import { filterEnded, getIntervalMs } from '../../domain/contraction';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTrackedPregnancy } from '../../hooks/useTrackedPregnancy';
 import type { RootStackParamList } from '../../navigators/routes';
@@ -24,7 +25,7 @@ export function ContractionsScreen({
   const pregnancyId = route.params?.pregnancyId;
   const { gestation, subtitle } = useTrackedPregnancy(pregnancyId);
   const contractions = useAppSelector((state) => selectContractions(state, pregnancyId));
-  const endedContractions = contractions.filter((contraction) => !isRunning(contraction));
+  const endedContractions = filterEnded(contractions);
   return (
     <>
       <TimerHeader tool="contractions" subtitle={subtitle} hasTimer={gestation !== null} />
@@ -49,15 +50,13 @@ export function ContractionsScreen({
             <>
               <ContractionTimer contractions={contractions} />
               <TimerNotices>
-                <ContractionAdvice
-                  contractions={contractions}
-                  gestationalDays={gestation.gestationalDays}
-                />
+                <ContractionAdvice gestationalDays={gestation.gestationalDays} />
               </TimerNotices>
             </>
           )
         }
       />
+      {gestation && <CallNowPanel contractions={contractions} gestation={gestation} />}
     </>
   );
 }

@@ -2,7 +2,12 @@ import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import { type Timestamp, toTimestamp } from '../../domain/calendarDate';
-import { type Contraction, contractionSchema, isRunning } from '../../domain/contraction';
+import {
+  type Contraction,
+  contractionSchema,
+  filterEnded,
+  isRunning,
+} from '../../domain/contraction';
 import { i18n } from '../../i18n';
 import { type Collection, mergeById } from '../persistence/collection';
 import { isPregnancyEndAction } from './trackActions';
@@ -36,9 +41,8 @@ export const contractionsSlice = createSlice({
       addContraction(contractions, action.payload),
   },
   extraReducers: (builder) => {
-    builder.addMatcher(isPregnancyEndAction, (contractions) =>
-      contractions.filter((contraction) => !isRunning(contraction)),
-    );
+    // A running contraction has no duration yet, and the end of tracking is not its end.
+    builder.addMatcher(isPregnancyEndAction, (contractions) => filterEnded(contractions));
   },
 });
 
@@ -52,9 +56,7 @@ export const contractionsCollection: Collection<Contraction[]> = {
   merge: mergeById,
 };
 
-/** Ignores a running `contraction` while another one is running. */
+/** A running `contraction` replaces any other that is running, so that only one runs at a time. */
 function addContraction(contractions: Contraction[], contraction: Contraction): Contraction[] {
-  return isRunning(contraction) && contractions.some(isRunning)
-    ? contractions
-    : [...contractions, contraction];
+  return [...(isRunning(contraction) ? filterEnded(contractions) : contractions), contraction];
 }

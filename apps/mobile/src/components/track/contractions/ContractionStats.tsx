@@ -2,17 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ContractionSummary } from '../../../domain/contraction';
-import { SECOND_MS } from '../../../domain/timeSpan';
-import { formatRoundedDuration } from '../../../i18n/trackText';
+import { formatContractionDuration, formatRoundedDuration } from '../../../i18n/trackText';
 import { HeroStats } from '../HeroStats';
 
 export function ContractionStats({ summary }: { summary: ContractionSummary }): ReactElement {
   const { t } = useTranslation();
   const { count, averageDurationMs, averageIntervalMs } = summary;
   const duration =
-    averageDurationMs === null
-      ? t('track.noValue')
-      : t('track.duration.seconds', { count: Math.round(averageDurationMs / SECOND_MS) });
+    averageDurationMs === null ? t('track.noValue') : formatContractionDuration(averageDurationMs);
   const interval =
     averageIntervalMs === null ? t('track.noValue') : formatRoundedDuration(averageIntervalMs);
   return (

@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { type Contraction, filterLastHour, summarizeLastHour } from '../../../domain/contraction';
-import { HOUR_MS, SECOND_MS } from '../../../domain/timeSpan';
+import {
+  type Contraction,
+  filterLastHour,
+  isRunning,
+  summarizeLastHour,
+} from '../../../domain/contraction';
+import { getDurationMs, HOUR_MS, SECOND_MS } from '../../../domain/timeSpan';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import { useServices } from '../../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
-import {
-  contractionDeleted,
-  contractionRestored,
-  contractionStarted,
-  contractionStopped,
-} from '../../../store/track/contractionsSlice';
+import { formatDuration } from '../../../i18n/trackText';
+import { contractionDeleted, contractionRestored } from '../../../store/track/contractionsSlice';
 import { selectRunningContraction } from '../../../store/track/historySelectors';
+import { toggleContractionTimer } from '../../../store/track/toggleContractionTimer';
 import { MIN_TOUCH_TARGET, spacing, type TextVariant } from '../../../theme';
 import { ActionButton } from '../../ui/ActionButton';
 import { AppText } from '../../ui/AppText';
@@ -41,8 +43,17 @@ export function ContractionTimer({ contractions }: { contractions: Contraction[]
   useKeepAwake(latest !== undefined);
 
   const toggleTimer = (): void => {
-    dispatch(isTiming ? contractionStopped() : contractionStarted());
+    const contraction = dispatch(toggleContractionTimer());
+    if (!contraction) {
+      return;
+    }
     haptics.play('light');
+    // Screen readers read the button's label in place of the time inside it.
+    AccessibilityInfo.announceForAccessibility(
+      isRunning(contraction)
+        ? t('track.contractions.started')
+        : t('track.contractions.stopped', { duration: formatDuration(getDurationMs(contraction)) }),
+    );
   };
 
   const discardContraction = (contraction: Contraction): void => {
