@@ -1,7 +1,8 @@
 import { expect, test } from '@playwright/test';
 
-import { buildPregnancy } from '../../test/builders';
-import { buildKickSession, buildWeightEntry } from '../../test/trackBuilders';
+import { buildPreferences, buildPregnancy } from '../../test/builders';
+import { buildContraction, buildKickSession, buildWeightEntry } from '../../test/trackBuilders';
+import { enlargeText } from '../audit/enlargeText';
 import {
   getButton,
   getVisibleText,
@@ -11,7 +12,7 @@ import {
   readStored,
   relaunchApp,
 } from '../support/app';
-import { launchTool, openTool, swipeRow, typeWeight } from '../support/track';
+import { cancelRowSwipe, launchTool, openTool, swipeRow, typeWeight } from '../support/track';
 
 const pregnancies = [buildPregnancy(206)];
 
@@ -76,6 +77,18 @@ test('a count is still running, with its kicks, when the app reopens 30 minutes 
   await expect(page.getByRole('timer', { name: /^3\d:\d\d$/ })).toBeVisible();
 });
 
+test('the advice to call needs no scrolling on a small phone with the largest text', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const preferences = buildPreferences({ maternityUnitPhone: '020 7946 0000' });
+  const contractions = [1, 5, 9].map((minutesAgo) => buildContraction(minutesAgo));
+  await launchTool(page, 'Contractions', { stored: { pregnancies, preferences, contractions } });
+  await enlargeText(page);
+  await expect(getVisibleText(page, 'Call your midwife now')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Call maternity unit').last()).toBeInViewport({ ratio: 1 });
+});
+
 test('a swiped count can be deleted', async ({ page }) => {
   await launchTool(page, 'Kicks', {
     stored: { pregnancies, kickSessions: [buildKickSession(60)] },
@@ -91,6 +104,14 @@ test('swiping a weight entry deletes it without opening its form', async ({ page
   await swipeRow(page, getButton(page, '68 kg, Today, week 30'));
   await pressButton(page, 'Delete');
   await expect(getVisibleText(page, 'No entries yet')).toBeVisible();
+});
+
+test('a weight entry still opens after its swipe is cancelled', async ({ page }) => {
+  const weightEntries = [buildWeightEntry(0, 68)];
+  await launchTool(page, 'Weight', { stored: { pregnancies, weightEntries } });
+  await cancelRowSwipe(page, getButton(page, '68 kg, Today, week 30'));
+  await pressButton(page, '68 kg, Today, week 30');
+  await expect(getVisibleText(page, 'Edit weight')).toBeVisible();
 });
 
 test('a tap on the chart selects the nearest entry', async ({ page }) => {

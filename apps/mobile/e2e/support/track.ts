@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getButton, launchApp, openTab, pressButton } from './app';
-import { waitForTransitions } from './display';
+import { getDevTools, waitForTransitions } from './display';
 
 export type TrackTool = 'Kicks' | 'Weight' | 'Contractions';
 
@@ -31,6 +31,22 @@ export async function swipeRow(page: Page, row: Locator) {
   await page.mouse.move(x + width - 150, y + height / 2, { steps: 12 });
   await page.mouse.up();
   await expect(getButton(page, 'Delete')).toBeVisible();
+}
+
+/** Drags `row` to the left and cancels the touch, as a system gesture or an incoming call does. */
+export async function cancelRowSwipe(page: Page, row: Locator) {
+  await row.hover();
+  const { x, y, width, height } = (await row.boundingBox())!;
+  const devTools = await getDevTools(page);
+  for (const offset of [0, 20, 40, 60]) {
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: offset === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: x + width - 30 - offset, y: y + height / 2 }],
+    });
+  }
+  await expect(getButton(page, 'Delete')).toBeVisible();
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+  await expect(getButton(page, 'Delete')).toBeHidden();
 }
 
 export async function typeWeight(page: Page, text: string) {

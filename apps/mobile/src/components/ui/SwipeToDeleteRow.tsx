@@ -2,6 +2,8 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, Pressable, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { type SharedValue, useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { COMPACT_FONT_SCALE_LIMIT, CONTROL_HEIGHT, createThemedStyles, spacing } from '../../theme';
 import { AppText } from './AppText';
@@ -13,6 +15,14 @@ interface SwipeToDeleteRowProps {
   onDelete(): void;
   onPress?(): void;
   children: ReactNode;
+}
+
+interface DeleteActionProps {
+  /** The row's horizontal offset, which is negative while the action is revealed. */
+  translation: SharedValue<number>;
+  isRevealed: boolean;
+  onRevealChange(isRevealed: boolean): void;
+  onDelete(): void;
 }
 
 const ACTION_WIDTH = 72;
@@ -47,7 +57,57 @@ export function SwipeToDeleteRow({
     }
   };
 
-  const renderAction = (): ReactElement => (
+  return (
+    <Swipeable
+      overshootRight={false}
+      renderRightActions={(_progress, translation) => (
+        <DeleteAction
+          translation={translation}
+          isRevealed={isRevealed}
+          onRevealChange={setIsRevealed}
+          onDelete={onDelete}
+        />
+      )}
+    >
+      {onPress ? (
+        // Gesture Handler's Pressable would drop the accessibility actions on iOS.
+        <Pressable
+          {...accessibilityProps}
+          role="button"
+          onPress={handlePress}
+          style={({ pressed }) => [styles.row, pressed && styles.pressedRow]}
+        >
+          {children}
+        </Pressable>
+      ) : (
+        <View {...accessibilityProps} role="group" style={styles.row}>
+          {children}
+        </View>
+      )}
+    </Swipeable>
+  );
+}
+
+function DeleteAction({
+  translation,
+  isRevealed,
+  onRevealChange,
+  onDelete,
+}: DeleteActionProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  // Swipeable's own callbacks report no close after a cancelled swipe.
+  useAnimatedReaction(
+    () => translation.get() < 0,
+    (isOffset, wasOffset) => {
+      if (isOffset !== (wasOffset ?? false)) {
+        scheduleOnRN(onRevealChange, isOffset);
+      }
+    },
+  );
+
+  return (
     <View style={styles.action}>
       {isRevealed && (
         <Pressable
@@ -67,32 +127,6 @@ export function SwipeToDeleteRow({
         </Pressable>
       )}
     </View>
-  );
-
-  return (
-    <Swipeable
-      overshootRight={false}
-      renderRightActions={renderAction}
-      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
-      onSwipeableWillOpen={() => setIsRevealed(true)}
-      onSwipeableClose={() => setIsRevealed(false)}
-    >
-      {onPress ? (
-        // Gesture Handler's Pressable would drop the accessibility actions on iOS.
-        <Pressable
-          {...accessibilityProps}
-          role="button"
-          onPress={handlePress}
-          style={({ pressed }) => [styles.row, pressed && styles.pressedRow]}
-        >
-          {children}
-        </Pressable>
-      ) : (
-        <View {...accessibilityProps} role="group" style={styles.row}>
-          {children}
-        </View>
-      )}
-    </Swipeable>
   );
 }
 
