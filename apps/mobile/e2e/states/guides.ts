@@ -54,6 +54,8 @@ export const guideStates: ScreenStates = {
   },
   'guides-article-cover': (page) => openArticle(page, 'Tips', 'Sleeping well with a bump'),
   'guides-article-icon': (page) => openArticle(page, 'Precautions', 'Your baby’s movements'),
+  'guides-article-emergency': (page) =>
+    openArticle(page, 'Precautions', 'Bleeding or pain later on'),
   'guides-article-sources': async (page) => {
     await openArticle(page, 'Tips', 'Heartburn and constipation');
     await page.getByRole('link').first().scrollIntoViewIfNeeded();

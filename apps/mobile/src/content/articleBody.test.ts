@@ -9,6 +9,12 @@ it('parses each kind of block and removes its prefix', () => {
   ]);
 });
 
+it('parses an emergency as a title and its signs', () => {
+  expect(parseArticleBody('! Call 999 if\n- you collapse')).toEqual([
+    { kind: 'emergency', text: 'Call 999 if', items: ['you collapse'] },
+  ]);
+});
+
 it('keeps a prefix inside a paragraph as text', () => {
   expect(parseArticleBody('2 - 3 times')).toEqual([{ kind: 'paragraph', text: '2 - 3 times' }]);
 });

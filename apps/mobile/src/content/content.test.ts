@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { articleImages } from '../assets/articleImages';
 import { exerciseImages } from '../assets/exerciseImages';
 import { weekImages } from '../assets/weekImages';
-import { parseArticleBody } from './articleBody';
+import { type ArticleBlock, parseArticleBody } from './articleBody';
 import {
   type Article,
   ARTICLE_SECTIONS,
@@ -81,6 +81,10 @@ function countFromOne(length: number) {
   return Array.from({ length }, (_value, index) => index + 1);
 }
 
+function getBlockTexts(block: ArticleBlock) {
+  return [...('text' in block ? [block.text] : []), ...('items' in block ? block.items : [])];
+}
+
 function getRoutineImageKeys({ image, steps }: Routine) {
   return [image, ...steps.map((step) => step.image)];
 }
@@ -96,6 +100,8 @@ describe('weeks.json', () => {
 });
 
 describe('articles.json', () => {
+  const articleBlocks = articles.flatMap(({ body }) => parseArticleBody(body));
+
   it('matches the Article type', () => {
     expect(z.array(articleSchema).parse(articles)).toEqual(articles);
   });
@@ -118,10 +124,22 @@ describe('articles.json', () => {
   });
 
   it('uses only markup that the reader renders', () => {
-    const texts = articles
-      .flatMap(({ body }) => parseArticleBody(body))
-      .flatMap((block) => (block.kind === 'list' ? block.items : [block.text]));
-    expect(texts.filter((text) => /^[#>\-\s]|[\n*_]|^$/.test(text))).toEqual([]);
+    const texts = articleBlocks.flatMap(getBlockTexts);
+    expect(texts.filter((text) => /^[#>!\-\s]|[\n*_]|^$/.test(text))).toEqual([]);
+  });
+
+  it('gives the emergency number only in a highlighted block', () => {
+    const plainTexts = articleBlocks
+      .filter(({ kind }) => kind !== 'emergency' && kind !== 'warning')
+      .flatMap(getBlockTexts);
+    expect(plainTexts.filter((text) => text.includes('999'))).toEqual([]);
+  });
+
+  it('has a warning, and so a call button, in each article that says to call the unit', () => {
+    const articlesWithoutButton = articles
+      .filter(({ body }) => /call (now|straight away|your m|the (unit|m))/i.test(body))
+      .filter(({ body }) => !parseArticleBody(body).some(({ kind }) => kind === 'warning'));
+    expect(articlesWithoutButton.map(({ id }) => id)).toEqual([]);
   });
 });
 

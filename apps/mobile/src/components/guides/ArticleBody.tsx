@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { type ArticleBlock, parseArticleBody } from '../../content/articleBody';
 import { spacing } from '../../theme';
 import { CallButton } from '../help/CallButton';
+import { WarningSignsCard } from '../help/WarningSignsCard';
 import { AppText } from '../ui/AppText';
 import { BulletList } from '../ui/BulletList';
 import { Icon } from '../ui/Icon';
@@ -31,6 +32,10 @@ function Block({ block }: { block: ArticleBlock }): ReactElement {
       );
     case 'list':
       return <BulletList items={block.items} markerColor="accent" variant="bodyLarge" />;
+    case 'emergency':
+      return (
+        <WarningSignsCard tone="critical" icon="ambulance" title={block.text} signs={block.items} />
+      );
     case 'warning':
       return (
         <TonalCard tone="critical" style={styles.warning}>
