@@ -41,6 +41,12 @@ export const browserPhotoFiles: PhotoFiles = {
 
   exists: async (photoId) => objectUrls.has(photoId),
 
+  // Cache Storage records no modification time.
+  readMetadata: async (photoId) => ({
+    sizeBytes: (await readBlob(getUri(photoId))).size,
+    modifiedAtMs: Date.now(),
+  }),
+
   saveCopy: async (photoId, sourceUri) => writeFile(photoId, await readBlob(sourceUri)),
 
   async saveDownload(photoId, sizeBytes, download) {

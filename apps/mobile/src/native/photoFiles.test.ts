@@ -29,6 +29,12 @@ it('copies a picked file into the photos directory', async () => {
   expect(await photoFiles.exists('a')).toBe(true);
 });
 
+it("reads a file's size and modification time", async () => {
+  await photoFiles.saveDownload('a', 4, createDownload('jpeg'));
+
+  expect(await photoFiles.readMetadata('a')).toEqual({ sizeBytes: 4, modifiedAtMs: 1_000 });
+});
+
 it('lists a download only once it is whole', async () => {
   let idsDuringDownload;
   await photoFiles.saveDownload('a', 4, async (uri) => {

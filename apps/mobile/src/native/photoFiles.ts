@@ -55,6 +55,11 @@ export const photoFiles: PhotoFiles = {
 
   exists: (photoId) => exists(getPath(photoId)),
 
+  async readMetadata(photoId) {
+    const { size, mtime } = await stat(getPath(photoId));
+    return { sizeBytes: size, modifiedAtMs: mtime.getTime() };
+  },
+
   saveCopy: (photoId, sourceUri) => writeAtomically(photoId, (path) => copyFile(sourceUri, path)),
 
   saveDownload: (photoId, sizeBytes, download) =>

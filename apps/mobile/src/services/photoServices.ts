@@ -6,6 +6,7 @@ export interface PhotoFiles {
   getUri(photoId: string): string;
   listIds(): Promise<string[]>;
   exists(photoId: string): Promise<boolean>;
+  readMetadata(photoId: string): Promise<{ sizeBytes: number; modifiedAtMs: number }>;
   saveCopy(photoId: string, sourceUri: string): Promise<void>;
   /** Runs `download` on a temporary file, and keeps that file only if it has `sizeBytes` bytes. */
   saveDownload(

@@ -30,6 +30,10 @@ export class FakePhotoFiles implements PhotoFiles {
     return this.photos.has(photoId);
   }
 
+  async readMetadata(photoId: string) {
+    return { sizeBytes: this.readFile(this.getUri(photoId)).length, modifiedAtMs: Date.now() };
+  }
+
   async saveCopy(photoId: string, sourceUri: string) {
     this.throwIfFailing();
     this.photos.set(photoId, this.readFile(sourceUri));

@@ -31,7 +31,7 @@ export function createFakeFileSystem() {
     copyFile,
     exists: async (path: string) => listTree(path).length > 0,
     mkdir: async (path: string) => void directories.add(path),
-    stat: async (path: string) => ({ size: readFile(path).length }),
+    stat: async (path: string) => ({ size: readFile(path).length, mtime: new Date(1_000) }),
     async moveFile(source: string, destination: string) {
       await copyFile(source, destination);
       files.delete(source);

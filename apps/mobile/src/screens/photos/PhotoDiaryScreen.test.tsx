@@ -47,6 +47,7 @@ beforeEach(() => jest.useFakeTimers({ now: NOW }));
 describe('adding a photo', () => {
   it('saves it with its caption under the week in which it was taken', async () => {
     const services = await openNewPhotoForm({ takenAt: '2027-01-03' });
+    services.photoPicker.removeTemporaryFiles.mockClear();
 
     fireEvent.changeText(getCaptionInput(), '  First kick ');
     await pressButton('Save photo');

@@ -67,6 +67,7 @@ describe('deleteAllData', () => {
   it('wipes records and files, and generates a new identity', async () => {
     const services = createDeviceWithPhotos([buildUploadedPhoto('a')]);
     const { store } = await startStore(services);
+    services.photoPicker.removeTemporaryFiles.mockClear();
 
     await store.dispatch(deleteAllData());
 

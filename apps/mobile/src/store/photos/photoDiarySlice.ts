@@ -4,7 +4,7 @@ import type { DeviceIdentity } from '../../domain/deviceIdentity';
 import type { FailureReason, Photo } from '../../domain/photo';
 import { INITIAL_RETRY_STATE, scheduleRetry } from '../../domain/retrySchedule';
 import { allDataDeleted } from '../rootActions';
-import { type DeleteJob, EMPTY_PHOTO_DIARY } from './photoDiaryState';
+import { type DeleteJob, EMPTY_PHOTO_DIARY, type PhotoDiary } from './photoDiaryState';
 import {
   deleteReplacedInstallsIfUploaded,
   failTransfer,
@@ -30,6 +30,15 @@ export const photoDiarySlice = createSlice({
     recoveryCodeAcknowledged(diary) {
       diary.isRecoveryCodeAcknowledged = true;
     },
+    /** Without the identity, no photo is in the install that the queue is about to create. */
+    diarySalvaged(diary, action: PayloadAction<PhotoDiary>) {
+      Object.assign(diary, action.payload);
+      if (diary.identity === null) {
+        diary.isIdentityUsed = false;
+        diary.isRecoveryCodeAcknowledged = false;
+        diary.photos.forEach((photo) => resetTransfer(photo, null));
+      }
+    },
     /** Resumes what the previous launch left unfinished. */
     queueStarted(diary) {
       for (const photo of diary.photos) {
@@ -41,6 +50,17 @@ export const photoDiarySlice = createSlice({
       }
       for (const job of diary.deleteJobs.filter(({ isExhausted }) => isExhausted)) {
         Object.assign(job, INITIAL_RETRY_STATE, { isExhausted: false });
+      }
+    },
+    /** An uploaded photo without a file needs no change, because the queue downloads it. */
+    filesChecked(diary, action: PayloadAction<{ missingPhotoIds: string[] }>) {
+      const missingPhotoIds = new Set(action.payload.missingPhotoIds);
+      for (const photo of diary.photos.filter(({ remoteId }) => remoteId === null)) {
+        if (missingPhotoIds.has(photo.id)) {
+          failTransfer(photo, 'fileMissing');
+        } else if (photo.failureReason === 'fileMissing') {
+          resetTransfer(photo, null);
+        }
       }
     },
 
@@ -159,6 +179,8 @@ export const {
   cloudQuestionAnswered,
   deleteJobFailed,
   deleteJobSucceeded,
+  diarySalvaged,
+  filesChecked,
   identityCreated,
   installDeletedRemotely,
   photoAdded,

@@ -4,7 +4,7 @@ import { deviceIdentitySchema } from '../../domain/deviceIdentity';
 import { photoSchema } from '../../domain/photo';
 import { retryStateSchema } from '../../domain/retrySchedule';
 
-const deleteJobSchema = retryStateSchema.extend({
+export const deleteJobSchema = retryStateSchema.extend({
   identity: deviceIdentitySchema,
   /** Null deletes the whole install. */
   photoId: z.string().nullable(),

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { allDataDeleted } from '../rootActions';
-import { photoDeleted, transferSucceeded } from './photoDiarySlice';
+import { filesChecked, photoDeleted, transferSucceeded } from './photoDiarySlice';
 
 /** What the queue knows about this launch. It is not stored. */
 interface PhotoQueue {
@@ -30,13 +30,13 @@ export const photoQueueSlice = createSlice({
     pauseChanged(queue, action: PayloadAction<boolean>) {
       queue.isPaused = action.payload;
     },
-    filesChecked(queue, { payload }: PayloadAction<{ missingPhotoIds: string[] }>) {
-      queue.hasCheckedFiles = true;
-      queue.missingFiles = Object.fromEntries(payload.missingPhotoIds.map((id) => [id, true]));
-    },
   },
   extraReducers: (builder) => {
     builder
+      .addCase(filesChecked, (queue, { payload }) => {
+        queue.hasCheckedFiles = true;
+        queue.missingFiles = Object.fromEntries(payload.missingPhotoIds.map((id) => [id, true]));
+      })
       .addCase(transferSucceeded, (queue, { payload }) => {
         Reflect.deleteProperty(queue.missingFiles, payload.photoId);
       })
@@ -49,4 +49,4 @@ export const photoQueueSlice = createSlice({
   },
 });
 
-export const { connectionChanged, pauseChanged, filesChecked } = photoQueueSlice.actions;
+export const { connectionChanged, pauseChanged } = photoQueueSlice.actions;

@@ -4,7 +4,6 @@ import { createPendingPhoto, type PhotoDetails } from '../../domain/photo';
 import { saveStoredData } from '../persistence/storageThunks';
 import type { AppThunk } from '../types';
 import { photoAdded, photoDeleted, retryRequested } from './photoDiarySlice';
-import { filesChecked } from './photoQueueSlice';
 import { selectPhotos } from './photoSelectors';
 
 /** Copies the file at `uri` into the diary, and resolves to its id. Rejects if the copy fails. */
@@ -44,14 +43,5 @@ export function retryFailedPhotos(photoId?: string): AppThunk<Promise<void>> {
         await dispatch(deletePhoto(id));
       }
     }
-  };
-}
-
-/** Finds the photos without a file. If the directory is unreadable, none counts as missing. */
-export function checkPhotoFiles(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services }) => {
-    const photoIds = selectPhotos(getState()).map(({ id }) => id);
-    const fileIds = new Set(await services.photoFiles.listIds().catch(() => photoIds));
-    dispatch(filesChecked({ missingPhotoIds: photoIds.filter((id) => !fileIds.has(id)) }));
   };
 }

@@ -41,8 +41,8 @@ export function findNextTask(
   state: RootState,
   nowMs: number,
 ): { task: QueueTask; delayMs: number } | null {
-  const { isOnline, isPaused, hasCheckedFiles } = state.photoQueue;
-  if (!isOnline || isPaused || !hasCheckedFiles || selectStorageStatus(state).hasWriteError) {
+  const { isOnline, isPaused } = state.photoQueue;
+  if (!isOnline || isPaused || selectStorageStatus(state).hasWriteError) {
     return null;
   }
   let next = null;

@@ -6,8 +6,8 @@ import { getErrorReason, type RemotePhoto } from '../../services/photoStore';
 import { selectCurrentDate } from '../currentDateSlice';
 import { endPregnancy, pregnancyStarted, selectCurrentPregnancy } from '../pregnanciesSlice';
 import type { AppThunk } from '../types';
-import { backupAdopted } from './photoDiarySlice';
-import { filesChecked, pauseChanged } from './photoQueueSlice';
+import { backupAdopted, filesChecked } from './photoDiarySlice';
+import { pauseChanged } from './photoQueueSlice';
 import { selectIdentity, selectIsOnline, selectPhotos } from './photoSelectors';
 import { requestWithTimeout } from './requestWithTimeout';
 

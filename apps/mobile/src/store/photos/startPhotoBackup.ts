@@ -1,10 +1,10 @@
 import { createDeviceIdentity } from '../../domain/deviceIdentity';
 import type { AppServices } from '../../services/appServices';
 import type { AppStore } from '../types';
-import { identityCreated, queueStarted } from './photoDiarySlice';
+import { identityCreated } from './photoDiarySlice';
 import { connectionChanged } from './photoQueueSlice';
 import { selectIdentity, selectIsDiaryLoaded } from './photoSelectors';
-import { checkPhotoFiles } from './photoThunks';
+import { prepareDiary } from './prepareDiary';
 import { findNextTask, type QueueTask, shouldCancelTask } from './queueTasks';
 import { runTask } from './runTask';
 
@@ -22,14 +22,17 @@ export function startPhotoBackup(store: AppStore, services: AppServices): () => 
     if (isStopped || !selectIsDiaryLoaded(state)) {
       return;
     }
+    if (!hasStarted) {
+      hasStarted = true;
+      void store.dispatch(prepareDiary());
+    }
+    if (!state.photoQueue.hasCheckedFiles) {
+      return;
+    }
     if (running && shouldCancelTask(state, running.task)) {
       running.controller.abort();
     }
-    if (!hasStarted) {
-      hasStarted = true;
-      store.dispatch(queueStarted());
-      void store.dispatch(checkPhotoFiles());
-    } else if (selectIdentity(state) === null) {
+    if (selectIdentity(state) === null) {
       store.dispatch(identityCreated(createDeviceIdentity()));
     } else if (!running) {
       const next = findNextTask(state, Date.now());
