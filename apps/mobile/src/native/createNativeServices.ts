@@ -1,5 +1,4 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
@@ -8,6 +7,7 @@ import type { AppServices } from '../services/appServices';
 import { appLifecycle } from './appLifecycle';
 import { backButton } from './backButton';
 import { createNativePhotoServices } from './createNativePhotoServices';
+import { createNativeStorage } from './createNativeStorage';
 import { haptics } from './haptics';
 import { NativeDatePicker } from './NativeDatePicker';
 import { NativeGradient } from './NativeGradient';
@@ -15,8 +15,7 @@ import { widgetBridge } from './widgetBridge';
 
 export function createNativeServices(): AppServices {
   return {
-    // The default store is the only one that iOS can include in the phone's backup.
-    storage: AsyncStorage,
+    storage: createNativeStorage(),
     haptics,
     keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
     backButton,

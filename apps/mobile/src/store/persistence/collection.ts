@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 /** How one slice of state is stored under its own storage key. */
 export interface Collection<Value> {
-  /** Raise it with any change that makes an older stored value fail `schema`, and add a migration. */
+  /** Raise it when the shape changes, and convert the older versions in `parseCollection`. */
   version: number;
   schema: z.ZodType<Value>;
   /** Returns what users call this data, for messages about it. */

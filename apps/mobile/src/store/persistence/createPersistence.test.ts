@@ -101,6 +101,14 @@ describe('with a corrupt collection', () => {
     expect(services.storage.values.get(PREFERENCES_KEY)).toBe('{');
   });
 
+  test('the copy of an earlier corruption is kept', async () => {
+    services.storage.values.set(`${PREFERENCES_KEY}.corrupt`, 'earlier');
+
+    await startStore(services);
+
+    expect(services.storage.values.get(`${PREFERENCES_KEY}.corrupt`)).toBe('earlier\n{');
+  });
+
   test('deleting all data removes the copy', async () => {
     const { store } = await startStore(services);
 

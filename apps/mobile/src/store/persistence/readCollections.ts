@@ -42,7 +42,20 @@ async function toReadResult(
   try {
     return { name, status: 'loaded', value: parseCollection(name, text) };
   } catch {
-    await storage.setMany({ [getCorruptCopyKey(name)]: text });
+    await copyCorruptValue(storage, name, text);
     return { name, status: 'corrupt' };
+  }
+}
+
+/** Appends `text` as a line, because an earlier copy may hold the only trace of older records. */
+async function copyCorruptValue(
+  storage: KeyValueStorage,
+  name: CollectionName,
+  text: string,
+): Promise<void> {
+  const key = getCorruptCopyKey(name);
+  const earlierCopy = (await storage.getMany([key]))[key];
+  if (!earlierCopy?.endsWith(text)) {
+    await storage.setMany({ [key]: earlierCopy ? `${earlierCopy}\n${text}` : text });
   }
 }
