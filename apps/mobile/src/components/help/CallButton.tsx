@@ -8,8 +8,17 @@ import { selectMaternityUnitPhone } from '../../store/preferencesSlice';
 import { ActionButton } from '../ui/ActionButton';
 import { showSnackbar } from '../ui/Snackbar';
 
+interface CallButtonProps {
+  isCompact?: boolean;
+  /** For advice on when to call, as opposed to an instruction to call now. */
+  isQuiet?: boolean;
+}
+
 /** Dials the saved maternity unit number. Renders nothing when none is saved. */
-export function CallButton({ isCompact = false }: { isCompact?: boolean }): ReactElement | null {
+export function CallButton({
+  isCompact = false,
+  isQuiet = false,
+}: CallButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const { links } = useServices();
   const phoneNumber = useAppSelector(selectMaternityUnitPhone);
@@ -29,7 +38,7 @@ export function CallButton({ isCompact = false }: { isCompact?: boolean }): Reac
     <ActionButton
       label={t('help.call')}
       icon="phone"
-      variant="destructive"
+      variant={isQuiet ? 'destructiveTonal' : 'destructive'}
       isCompact={isCompact}
       onPress={startCall}
     />

@@ -6,6 +6,7 @@ import { useOpenWeek } from '../../hooks/useOpenWeek';
 import { formatDate } from '../../i18n/dateText';
 import { formatCountdown, formatWeekAndDay } from '../../i18n/gestationText';
 import { MIN_TOUCH_TARGET } from '../../theme';
+import { CallButton } from '../help/CallButton';
 import { UrgentHelpLink } from '../help/UrgentHelpLink';
 import { ArrivalPanel } from './ArrivalPanel';
 import { BabySizeRow } from './BabySizeRow';
@@ -45,6 +46,7 @@ export function ActiveHome({ gestation, dueDate, currentDate }: ActiveHomeProps)
       {phase !== 'beforeDueDate' && <ArrivalPanel phase={phase} />}
       <BabySizeRow week={week} />
       <WeekCards week={week} />
+      {phase !== 'postTerm' && <CallButton isCompact isQuiet />}
       <UrgentHelpLink />
       {phase === 'postTerm' && <PostTermPrompt />}
     </HomeLayout>

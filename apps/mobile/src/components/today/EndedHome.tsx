@@ -56,8 +56,8 @@ export function EndedHome({ pregnancyId, endReason, currentDate }: EndedHomeProp
         </>
       }
     >
-      <EndedLinks pregnancyId={pregnancyId} endReason={endReason} />
       <UrgentHelpLink />
+      <EndedLinks pregnancyId={pregnancyId} endReason={endReason} />
     </HomeLayout>
   );
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   type SharedValue,
   useAnimatedProps,
@@ -10,7 +10,7 @@ import Animated, {
 import Svg, { Circle, Rect } from 'react-native-svg';
 
 import { type Gestation, PREGNANCY_LENGTH_DAYS, TRIMESTERS } from '../../domain/gestation';
-import { createThemedStyles, durationsMs, fonts, useTheme } from '../../theme';
+import { durationsMs, fonts, useTheme } from '../../theme';
 import { AppText } from '../ui/AppText';
 
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
@@ -30,7 +30,6 @@ interface TrimesterProgressProps {
 export function TrimesterProgress({ gestation, width }: TrimesterProgressProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const styles = useStyles();
   const { progress, gestationalDays, trimester } = gestation;
   const markerX = useSharedValue(OVERHANG);
   const markerProps = useAnimatedProps(() => ({ cx: markerX.get() }));
@@ -114,8 +113,8 @@ function Segment({ startX, endX, markerX }: SegmentProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   bar: { marginHorizontal: -OVERHANG },
   labels: { flexDirection: 'row' },
   otherLabel: { fontFamily: fonts.medium },
-}));
+});

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { getWeekContent, getWeekImages } from '../../content/weeks';
 import type { WeekSection } from '../../navigators/routes';
 import { spacing } from '../../theme';
+import { CallButton } from '../help/CallButton';
 import { AppText } from '../ui/AppText';
 import { BulletList } from '../ui/BulletList';
 import { Illustration } from '../ui/Illustration';
@@ -45,6 +46,7 @@ export function WeekSections({ week, onSectionLayout }: WeekSectionsProps): Reac
         <TonalCard tone="success">
           <BulletList items={content.recommendations} marker="check-circle" markerColor="success" />
         </TonalCard>
+        <CallButton isCompact isQuiet />
         <TonalCard tone="warning">
           <AppText role="heading" variant="overline" color="warning">
             {t('today.sections.partner')}

@@ -71,7 +71,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: spacing.xs,
   },
   comparisonText: { flex: 1 },
-  figures: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', marginLeft: -1 },
+  // Without a basis, React Native's layout gives a row of growing children the whole line.
+  figures: { flexGrow: 1, flexBasis: 180, flexDirection: 'row', flexWrap: 'wrap', marginLeft: -1 },
   figure: {
     flexGrow: 1,
     alignItems: 'center',

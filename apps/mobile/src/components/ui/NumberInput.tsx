@@ -53,7 +53,7 @@ export function NumberInput({
       <View style={styles.row}>
         <IconButton
           icon="minus"
-          label={t('track.numberInput.decrease')}
+          label={t('common.numberInput.decrease')}
           variant="tonal"
           onPress={() => onStep(-1)}
         />
@@ -94,7 +94,7 @@ export function NumberInput({
         </View>
         <IconButton
           icon="plus"
-          label={t('track.numberInput.increase')}
+          label={t('common.numberInput.increase')}
           variant="tonal"
           onPress={() => onStep(1)}
         />
