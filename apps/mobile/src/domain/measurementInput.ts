@@ -45,16 +45,6 @@ export function toMeasurementInput(metricValue: number | null, scale: Scale): Me
   return { major: scale.major ? String(major) : '', value: String(value) };
 }
 
-/** Rewrites valid input in `targetScale`, and leaves invalid input as it was typed. */
-export function convertMeasurementInput(
-  input: MeasurementInput,
-  sourceScale: Scale,
-  targetScale: Scale,
-): MeasurementInput {
-  const { metricValue } = parseMeasurement(input, sourceScale);
-  return metricValue === null ? input : toMeasurementInput(metricValue, targetScale);
-}
-
 function parseDecimal(text: string): number | null {
   const normalizedText = text.replace(',', '.');
   return DECIMAL_PATTERN.test(normalizedText) ? Number(normalizedText) : null;

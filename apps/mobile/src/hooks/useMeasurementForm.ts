@@ -1,14 +1,13 @@
 import { useState } from 'react';
 
 import {
-  convertMeasurementInput,
   type MeasurementError,
   type MeasurementInput,
   type MeasurementResult,
   parseMeasurement,
   toMeasurementInput,
 } from '../domain/measurementInput';
-import { getScale, type Quantity, type Scale, type UnitSystem } from '../domain/measurements';
+import { getScale, type Quantity, type Scale } from '../domain/measurements';
 import { selectUnitSystem } from '../store/preferencesSlice';
 import { useAppSelector } from './useStore';
 
@@ -22,8 +21,8 @@ export interface MeasurementForm {
   };
   /** Parses the input, and shows its error until the next edit. */
   validate(): MeasurementResult;
-  /** Rewrites the input for a change of the unit preference to `unitSystem`. */
-  convertInput(unitSystem: UnitSystem): void;
+  /** Call it as the unit preference changes: valid input converts, and invalid input stays. */
+  prepareUnitChange(): void;
 }
 
 /** The state of one optional weight or height field. */
@@ -32,22 +31,28 @@ export function useMeasurementForm(
   initialMetricValue: number | null,
 ): MeasurementForm {
   const scale = getScale(quantity, useAppSelector(selectUnitSystem));
-  const [input, setInput] = useState(() => toMeasurementInput(initialMetricValue, scale));
+  /** A metric value is kept exact until it is edited, so that a change of units rounds nothing. */
+  const [value, setValue] = useState<MeasurementInput | number | null>(initialMetricValue);
   const [error, setError] = useState<MeasurementError | null>(null);
+  const isTyped = value !== null && typeof value !== 'number';
+  const result = isTyped ? parseMeasurement(value, scale) : { metricValue: value, error: null };
 
-  const changeInput = (newInput: MeasurementInput): void => {
-    setInput(newInput);
+  const changeValue = (newValue: typeof value): void => {
+    setValue(newValue);
     setError(null);
   };
 
   return {
-    fieldProps: { scale, input, onChange: changeInput, error },
+    fieldProps: {
+      scale,
+      input: isTyped ? value : toMeasurementInput(value, scale),
+      onChange: changeValue,
+      error,
+    },
     validate() {
-      const result = parseMeasurement(input, scale);
       setError(result.error);
       return result;
     },
-    convertInput: (unitSystem) =>
-      changeInput(convertMeasurementInput(input, scale, getScale(quantity, unitSystem))),
+    prepareUnitChange: () => changeValue(result.metricValue ?? value),
   };
 }

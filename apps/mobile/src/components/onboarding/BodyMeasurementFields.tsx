@@ -32,9 +32,9 @@ export function BodyMeasurementFields({
         <AppText variant="caption">{t('onboarding.beforePregnancyHint')}</AppText>
       </View>
       <UnitSystemControl
-        onChange={(unitSystem) => {
-          weightForm.convertInput(unitSystem);
-          heightForm.convertInput(unitSystem);
+        onChange={() => {
+          weightForm.prepareUnitChange();
+          heightForm.prepareUnitChange();
         }}
       />
       <View style={isSideBySide ? styles.row : styles.section}>

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UNIT_SYSTEMS, type UnitSystem } from '../../domain/measurements';
+import { UNIT_SYSTEMS } from '../../domain/measurements';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { preferencesChanged, selectUnitSystem } from '../../store/preferencesSlice';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
 interface UnitSystemControlProps {
-  onChange?(unitSystem: UnitSystem): void;
+  onChange?(): void;
 }
 
 /** Shows and saves the unit preference. */
@@ -21,7 +21,7 @@ export function UnitSystemControl({ onChange }: UnitSystemControlProps): ReactEl
       value={useAppSelector(selectUnitSystem)}
       onChange={(unitSystem) => {
         dispatch(preferencesChanged({ unitSystem }));
-        onChange?.(unitSystem);
+        onChange?.();
       }}
     />
   );

@@ -43,6 +43,23 @@ test('a change of units converts the typed weight', async () => {
   expect(screen.getByLabelText('Weight in pounds')).toHaveDisplayValue('132.3');
 });
 
+test('a change of units and back leaves the typed height as it was', async () => {
+  fireEvent.changeText(screen.getByLabelText('Height in centimetres'), '168');
+
+  await selectSegment('lb, ft');
+  await selectSegment('kg, cm');
+
+  expect(screen.getByLabelText('Height in centimetres')).toHaveDisplayValue('168');
+});
+
+test('a change of units keeps an invalid weight as it was typed', async () => {
+  fireEvent.changeText(screen.getByLabelText('Weight in kilograms'), '300');
+
+  await selectSegment('lb, ft');
+
+  expect(screen.getByLabelText('Weight in pounds')).toHaveDisplayValue('300');
+});
+
 test('the entered date survives a switch to the other kind of date and back', async () => {
   await selectSegment('Due date');
   await selectSegment('Last period');
