@@ -12,10 +12,7 @@ const ES_MODULE_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  resolver: 'react-native-reanimated/jest/resolver',
-  // Metro bundles this package's source. In its CommonJS build the worklets capture the whole
-  // react-native module, and Reanimated then calls every deprecated getter on it.
-  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+  resolver: '<rootDir>/test/resolver.js',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],

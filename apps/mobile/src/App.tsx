@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { type Metrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -29,7 +29,6 @@ export function App({ services, initialMetrics }: AppProps): ReactElement {
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
-      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider initialMetrics={initialMetrics}>
         <ServicesContext value={services}>
           <ThemeContext value={theme}>

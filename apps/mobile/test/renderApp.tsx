@@ -24,10 +24,8 @@ export async function pressButton(name: string | RegExp) {
   await advanceTime(0);
 }
 
-export async function openTab(name: string) {
-  fireEvent.press(screen.getByRole('tab', { name }));
-  await advanceTime(0);
-}
+/** Jest runs as iOS, where a tab has the button role. */
+export const openTab = pressButton;
 
 export async function selectSegment(name: string) {
   fireEvent.press(screen.getByRole('radio', { name }));

@@ -13,8 +13,6 @@ const DATE_PATTERNS = {
   short: 'd MMM yyyy',
   /** Sunday 10 January */
   weekdayDayMonth: 'EEEE d MMMM',
-  /** Thursday 27 May 2027 */
-  full: 'EEEE d MMMM yyyy',
   /** May 2027 */
   monthYear: 'MMMM yyyy',
   /** Sat */

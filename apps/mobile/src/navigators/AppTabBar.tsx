@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { WeekPager } from '../components/today/WeekPager';
 import { AppText } from '../components/ui/AppText';
@@ -23,6 +23,10 @@ const TAB_ICONS: Record<keyof TabParamList, { default: IconName; selected: IconN
   Photos: { default: 'image-multiple-outline', selected: 'image-multiple' },
 };
 
+/** iOS has no trait for the `tab` role, so VoiceOver would read the tabs as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+/** Android's inset can be a bar of buttons. Elsewhere it only holds the thin home indicator. */
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : spacing.sm;
 /** Five labels share the width of the smallest phone. */
 const TAB_FONT_SCALE_LIMIT = 1.15;
 
@@ -50,7 +54,7 @@ export function AppTabBar({ state, navigation, insets }: BottomTabBarProps): Rea
 
   return (
     <View
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, spacing.xs) }]}
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
     >
       {selectedRoute?.name === 'Today' && <WeekPager openWeek={getOpenWeek(selectedRoute)} />}
@@ -62,7 +66,7 @@ export function AppTabBar({ state, navigation, insets }: BottomTabBarProps): Rea
           return (
             <PressableScale
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               style={styles.tab}
               onPress={() => selectTab(route)}

@@ -16,7 +16,9 @@ export function StorageGate({ children }: { children: ReactNode }): ReactNode {
   const dispatch = useAppDispatch();
   const { splashScreen } = useServices();
   const isLoaded = useAppSelector((state) => selectStorageStatus(state).isLoaded);
-  const hasPregnancies = useAppSelector((state) => selectIsCollectionLoaded(state, 'pregnancies'));
+  const arePregnanciesLoaded = useAppSelector((state) =>
+    selectIsCollectionLoaded(state, 'pregnancies'),
+  );
 
   useEffect(() => {
     if (isLoaded) {
@@ -27,7 +29,7 @@ export function StorageGate({ children }: { children: ReactNode }): ReactNode {
   if (!isLoaded) {
     return null;
   }
-  return hasPregnancies ? (
+  return arePregnanciesLoaded ? (
     children
   ) : (
     <FullScreenError

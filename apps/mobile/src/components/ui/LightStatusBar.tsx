@@ -1,8 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { StatusBar } from 'react-native';
+import { type ParamListBase, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useLayoutEffect } from 'react';
 
-/** Makes the status bar's content white while the enclosing screen is focused. */
-export function LightStatusBar(): ReactElement | null {
-  return useIsFocused() ? <StatusBar barStyle="light-content" /> : null;
+import { useTheme } from '../../theme';
+
+/** Makes the status bar's content white on the enclosing screen, which must be a stack's. */
+export function LightStatusBar(): null {
+  const navigation = useNavigation<NativeStackNavigationProp<ParamListBase>>();
+  const { isDark } = useTheme();
+  useLayoutEffect(() => {
+    navigation.setOptions({ statusBarStyle: 'light' });
+    return () => navigation.setOptions({ statusBarStyle: isDark ? 'light' : 'dark' });
+  }, [navigation, isDark]);
+  return null;
 }

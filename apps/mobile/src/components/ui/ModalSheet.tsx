@@ -19,6 +19,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles, durationsMs, radii, spacing } from '../../theme';
 import { IsInSheetContext, RegisterSheetContext } from './sheetContext';
+import { hideSnackbar } from './Snackbar';
 
 interface ModalSheetProps {
   /** Names the dialog for screen readers. */
@@ -50,7 +51,11 @@ export function ModalSheet({
 
   useEffect(() => registerSheet(), [registerSheet]);
   useEffect(() => backButton.subscribe(() => handleBackPress()), [backButton]);
-  useEffect(() => Keyboard.dismiss(), []);
+  // Either would cover the sheet's buttons.
+  useEffect(() => {
+    Keyboard.dismiss();
+    hideSnackbar();
+  }, []);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
