@@ -37,6 +37,11 @@ export function findTextFaults(page: Page) {
       });
     }
 
+    /** A swiped row slides out of its card on purpose. */
+    function isSwiped(element: Element) {
+      return new DOMMatrix(getComputedStyle(element).transform).m41 < 0;
+    }
+
     const words = [];
     const walker = document.createTreeWalker(
       document.getElementById('root')!,
@@ -71,7 +76,7 @@ export function findTextFaults(page: Page) {
       if (word.isSplit) {
         faults.add(`split word: ${word.text}`);
       }
-      if (isClipped(word.box, word.ancestors)) {
+      if (isClipped(word.box, word.ancestors) && !word.ancestors.some(isSwiped)) {
         faults.add(`clipped: ${word.node.textContent!.slice(0, 40)}`);
       }
       const overlappedWord = words
