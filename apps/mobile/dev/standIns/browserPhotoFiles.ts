@@ -77,6 +77,13 @@ export async function downloadFile(request: DownloadRequest): Promise<DownloadRe
   if (!response.ok) {
     return { status: response.status, errorBody: await response.text() };
   }
-  temporaryFiles.set(request.fileUri, await response.blob());
+  const progressReporter = new TransformStream({
+    transform(chunk, controller): void {
+      request.onProgress();
+      controller.enqueue(chunk);
+    },
+  });
+  const body = response.body?.pipeThrough(progressReporter);
+  temporaryFiles.set(request.fileUri, await new Response(body, response).blob());
   return { status: response.status };
 }

@@ -7,7 +7,7 @@ const UPLOAD = {
   caption: 'Größer 👣',
   takenAt: '2027-01-10',
 };
-const DOWNLOAD = { remoteId: 'a', fileUri: 'file:///a.partial' };
+const DOWNLOAD = { remoteId: 'a', fileUri: 'file:///a.partial', onProgress: jest.fn() };
 const PHOTO_URL = `https://photos.example.com/photos/${IDENTITY.installId}/a`;
 const { signal } = new AbortController();
 
@@ -84,5 +84,6 @@ it('downloads through the given function', async () => {
     headers: { Authorization: `Bearer ${IDENTITY.recoveryCode}` },
     fileUri: DOWNLOAD.fileUri,
     signal,
+    onProgress: DOWNLOAD.onProgress,
   });
 });

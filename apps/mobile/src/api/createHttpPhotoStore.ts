@@ -10,6 +10,7 @@ export interface DownloadRequest {
   headers: Record<string, string>;
   fileUri: string;
   signal: AbortSignal;
+  onProgress(): void;
 }
 
 export interface DownloadResponse {
@@ -89,12 +90,13 @@ export function createHttpPhotoStore(options: HttpPhotoStoreOptions): PhotoStore
       return photoListSchema.parse(data).photos;
     },
 
-    async download({ installId, recoveryCode }, { remoteId, fileUri }, signal) {
+    async download({ installId, recoveryCode }, { remoteId, fileUri, onProgress }, signal) {
       const { status, errorBody } = await options.downloadFile({
         url: `${baseUrl}/photos/${installId}/${remoteId}`,
         headers: getHeaders(recoveryCode),
         fileUri,
         signal,
+        onProgress,
       });
       if (status !== 200) {
         throw toPhotoStoreError(status, errorBody ?? '');

@@ -14,6 +14,7 @@ const REQUEST = {
   url: 'https://photos.example.com/photos/i/a',
   headers: { Authorization: 'Bearer CODE' },
   fileUri: 'file:///a.partial',
+  onProgress: jest.fn(),
 };
 
 it('downloads without the system cache, and returns the status and error body', async () => {
@@ -24,6 +25,10 @@ it('downloads without the system cache, and returns the status and error body', 
     toFile: REQUEST.fileUri,
     headers: REQUEST.headers,
     cacheable: false,
+    connectionTimeout: 30_000,
+    readTimeout: 30_000,
+    progress: REQUEST.onProgress,
+    progressInterval: 1_000,
   });
   expect(response).toEqual({ status: 410, errorBody: '{"code":"photo_deleted"}' });
 });

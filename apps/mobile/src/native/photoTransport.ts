@@ -1,6 +1,9 @@
 import { downloadFile as startDownload, stopDownload } from '@dr.pogodin/react-native-fs';
 
 import type { DownloadRequest, DownloadResponse } from '../api/createHttpPhotoStore';
+import { REQUEST_TIMEOUT_MS } from '../services/photoStore';
+
+const PROGRESS_INTERVAL_MS = 1_000;
 
 /** React Native's `FormData` takes this description in place of a `Blob`, and streams the file. */
 export async function createFilePart(fileUri: string): Promise<Blob> {
@@ -13,6 +16,11 @@ export async function downloadFile(request: DownloadRequest): Promise<DownloadRe
     toFile: request.fileUri,
     headers: request.headers,
     cacheable: false,
+    // The library's defaults are 5 and 15 seconds.
+    connectionTimeout: REQUEST_TIMEOUT_MS,
+    readTimeout: REQUEST_TIMEOUT_MS,
+    progress: request.onProgress,
+    progressInterval: PROGRESS_INTERVAL_MS,
   });
   request.signal.addEventListener('abort', () => stopDownload(jobId));
   const { statusCode, body } = await promise;

@@ -2,6 +2,8 @@ import type { CalendarDate } from '../domain/calendarDate';
 import type { DeviceIdentity } from '../domain/deviceIdentity';
 import type { FailureReason } from '../domain/photo';
 
+export const REQUEST_TIMEOUT_MS = 30_000;
+
 /** Only `unavailable` is transient: a transport error, a timeout or a 5xx status. */
 export type PhotoStoreErrorReason = Exclude<FailureReason, 'fileMissing' | 'downloadFailed'>;
 
@@ -26,6 +28,8 @@ export interface PhotoUpload {
 export interface PhotoDownload {
   remoteId: string;
   fileUri: string;
+  /** Called repeatedly while bytes arrive. */
+  onProgress(): void;
 }
 
 export interface RemotePhoto {

@@ -32,6 +32,8 @@ export class FakePhotoStore implements PhotoStore {
   delayMs = 0;
   /** Requests take effect, and their responses never arrive. */
   isLosingResponses = false;
+  /** The delay before each chunk of a download's body. */
+  chunkDelaysMs: number[] = [];
 
   constructor(private files: FakePhotoFiles) {}
 
@@ -101,7 +103,7 @@ export class FakePhotoStore implements PhotoStore {
 
   async download(
     identity: DeviceIdentity,
-    { remoteId, fileUri }: PhotoDownload,
+    { remoteId, fileUri, onProgress }: PhotoDownload,
     signal: AbortSignal,
   ) {
     const photo = await this.handleRequest('download', () =>
@@ -109,6 +111,10 @@ export class FakePhotoStore implements PhotoStore {
     );
     if (!photo) {
       throw new PhotoStoreError('refused');
+    }
+    for (const chunkDelayMs of this.chunkDelaysMs) {
+      await new Promise((resolve) => setTimeout(resolve, chunkDelayMs));
+      onProgress();
     }
     if (!signal.aborted) {
       this.files.temporaryFiles.set(fileUri, photo.content);

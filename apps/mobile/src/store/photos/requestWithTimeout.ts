@@ -1,11 +1,12 @@
-export const REQUEST_TIMEOUT_MS = 30_000;
+import { REQUEST_TIMEOUT_MS } from '../../services/photoStore';
 
 /**
  * Aborts `request` after the timeout or when `cancelSignal` aborts. It then rejects without waiting
- * for `request`, because an interrupted native download may never settle.
+ * for `request`, because an interrupted native download may never settle. `request` calls
+ * `restartTimeout` on progress if only a stall should abort it.
  */
 export async function requestWithTimeout<Result>(
-  request: (signal: AbortSignal) => Promise<Result>,
+  request: (signal: AbortSignal, restartTimeout: () => void) => Promise<Result>,
   cancelSignal?: AbortSignal,
 ): Promise<Result> {
   if (cancelSignal?.aborted) {
@@ -18,10 +19,14 @@ export async function requestWithTimeout<Result>(
       reject(new Error(`The request was cancelled or exceeded ${REQUEST_TIMEOUT_MS} ms.`)),
     );
   });
-  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  let timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  const restartTimeout = (): void => {
+    clearTimeout(timer);
+    timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  };
   cancelSignal?.addEventListener('abort', abortRequest);
   try {
-    return await Promise.race([request(controller.signal), abortion]);
+    return await Promise.race([request(controller.signal, restartTimeout), abortion]);
   } finally {
     clearTimeout(timer);
     cancelSignal?.removeEventListener('abort', abortRequest);

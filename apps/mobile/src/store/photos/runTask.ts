@@ -76,8 +76,12 @@ function downloadPhoto(
     try {
       await photoFiles.saveDownload(photoId, sizeBytes, (fileUri) =>
         requestWithTimeout(
-          (requestSignal) =>
-            photoStore.download(identity, { remoteId: photoId, fileUri }, requestSignal),
+          (requestSignal, onProgress) =>
+            photoStore.download(
+              identity,
+              { remoteId: photoId, fileUri, onProgress },
+              requestSignal,
+            ),
           signal,
         ),
       );
