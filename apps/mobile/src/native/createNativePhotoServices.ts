@@ -3,6 +3,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import { createHttpPhotoStore } from '../api/createHttpPhotoStore';
 import type { PhotoServices } from '../services/photoServices';
 import { API_URL } from './apiUrl';
+import { appLifecycle } from './appLifecycle';
 import { createNetworkStatus } from './createNetworkStatus';
 import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
@@ -14,7 +15,7 @@ export function createNativePhotoServices(): PhotoServices {
     photoStore: createHttpPhotoStore({ baseUrl: API_URL, createFilePart, downloadFile }),
     photoFiles,
     photoPicker,
-    network: createNetworkStatus(),
+    network: createNetworkStatus(appLifecycle),
     sharing,
     clipboard: { setText: (text) => Clipboard.setString(text) },
   };
