@@ -8,11 +8,8 @@ import type { RestoredPregnancy } from '../../domain/restoredPregnancy';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectCurrentDate } from '../../store/currentDateSlice';
 import { selectPhotoCount } from '../../store/photos/photoSelectors';
-import {
-  restoreBackup,
-  type RestoreError,
-  startRestoredPregnancy,
-} from '../../store/photos/restoreBackup';
+import { restoreBackup, type RestoreError } from '../../store/photos/restoreBackup';
+import { startRestoredPregnancy } from '../../store/photos/startRestoredPregnancy';
 import { selectCurrentPregnancy } from '../../store/pregnanciesSlice';
 import { ActionButton } from '../ui/ActionButton';
 import { FormField } from '../ui/FormField';

@@ -1,14 +1,10 @@
 import type { DeviceIdentity } from '../../domain/deviceIdentity';
-import { createUploadedPhoto } from '../../domain/photo';
-import { toPregnancyDates } from '../../domain/pregnancyDates';
-import type { RestoredPregnancy } from '../../domain/restoredPregnancy';
-import { getErrorReason, type RemotePhoto } from '../../services/photoStore';
-import { selectCurrentDate } from '../currentDateSlice';
-import { endPregnancy, pregnancyStarted, selectCurrentPregnancy } from '../pregnanciesSlice';
+import { getErrorReason, type PhotoStore } from '../../services/photoStore';
+import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../types';
-import { backupAdopted, filesChecked } from './photoDiarySlice';
+import { adoptBackup, type Backup, selectIsDeleteQueued, selectLivePhotos } from './adoptBackup';
 import { pauseChanged } from './photoQueueSlice';
-import { selectIdentity, selectIsOnline, selectPhotos } from './photoSelectors';
+import { selectIdentity, selectIsIdentityUsed, selectIsOnline } from './photoSelectors';
 import { requestWithTimeout } from './requestWithTimeout';
 
 export type RestoreError =
@@ -21,16 +17,11 @@ export type RestoreError =
 
 export type RestoreResult = { photoCount: number } | { error: RestoreError };
 
-interface Backup {
-  identity: DeviceIdentity;
-  photos: RemotePhoto[];
-}
-
 /** Adopts the backup of `recoveryCode` and adds its records. The queue then downloads the files. */
 export function restoreBackup(recoveryCode: string): AppThunk<Promise<RestoreResult>> {
-  return async (dispatch, getState, { services }) => {
-    const initialIdentity = selectIdentity(getState());
-    if (initialIdentity === null) {
+  return async (dispatch, getState, { services: { photoFiles, photoStore } }) => {
+    const currentIdentity = selectIdentity(getState());
+    if (currentIdentity === null) {
       return { error: 'diaryUnreadable' };
     }
     if (!selectIsOnline(getState())) {
@@ -38,13 +29,29 @@ export function restoreBackup(recoveryCode: string): AppThunk<Promise<RestoreRes
     }
     dispatch(pauseChanged(true));
     try {
-      const backup = await dispatch(fetchBackup(recoveryCode));
-      const fileIds = new Set(await services.photoFiles.listIds());
-      if (selectIdentity(getState()) !== initialIdentity) {
+      const installId = await requestWithTimeout((signal) =>
+        photoStore.findInstallId(recoveryCode, signal),
+      );
+      const backup = await fetchBackup(photoStore, { installId, recoveryCode });
+      const replacedBackup =
+        selectIsIdentityUsed(getState()) && installId !== currentIdentity.installId
+          ? await fetchBackup(photoStore, currentIdentity).catch(ignoreAbsentInstall)
+          : null;
+      const fileIds = new Set(await photoFiles.listIds());
+
+      if (selectIdentity(getState()) !== currentIdentity) {
         // "Delete all my data" ran during the requests, and must not be undone.
         return { error: 'unavailable' };
       }
-      return dispatch(adoptBackup(backup, fileIds));
+      if (selectIsDeleteQueued(getState(), backup.identity, null)) {
+        return { error: 'backupDeleted' };
+      }
+      if (replacedBackup && holdsOnlyCopy(getState(), replacedBackup, backup, fileIds)) {
+        // This queues the downloads, also of photos that another phone added.
+        dispatch(adoptBackup(replacedBackup, fileIds));
+        return { error: 'downloadsUnfinished' };
+      }
+      return { photoCount: dispatch(adoptBackup(backup, fileIds)) };
     } catch (error) {
       return { error: toRestoreError(error) };
     } finally {
@@ -53,65 +60,30 @@ export function restoreBackup(recoveryCode: string): AppThunk<Promise<RestoreRes
   };
 }
 
-/** Does nothing if the user finished onboarding while the restore was running. */
-export function startRestoredPregnancy({ dueDate, status }: RestoredPregnancy): AppThunk {
-  return (dispatch, getState) => {
-    if (selectCurrentPregnancy(getState()) !== null) {
-      return;
-    }
-    const measurements = { prePregnancyWeightKg: null, heightCm: null };
-    dispatch(pregnancyStarted({ ...toPregnancyDates('due', dueDate), ...measurements }));
-    if (status === 'ended') {
-      dispatch(endPregnancy('unspecified'));
-    }
-  };
+async function fetchBackup(photoStore: PhotoStore, identity: DeviceIdentity): Promise<Backup> {
+  const photos = await requestWithTimeout((signal) => photoStore.list(identity, signal));
+  return { identity, photos };
 }
 
-function fetchBackup(recoveryCode: string): AppThunk<Promise<Backup>> {
-  return async (_dispatch, _getState, { services: { photoStore } }) => {
-    const installId = await requestWithTimeout((signal) =>
-      photoStore.findInstallId(recoveryCode, signal),
-    );
-    const identity = { installId, recoveryCode };
-    const photos = await requestWithTimeout((signal) => photoStore.list(identity, signal));
-    return { identity, photos };
-  };
+/** An install is absent if no upload reached the server, or if another phone deleted it. */
+function ignoreAbsentInstall(error: unknown): null {
+  if (['unauthorized', 'installDeleted'].includes(getErrorReason(error))) {
+    return null;
+  }
+  throw error;
 }
 
-function adoptBackup(
-  { identity, photos: remotePhotos }: Backup,
+/** Whether deleting `replacedBackup` would lose a photo that is in no file and not in `backup`. */
+function holdsOnlyCopy(
+  state: RootState,
+  replacedBackup: Backup,
+  backup: Backup,
   fileIds: Set<string>,
-): AppThunk<RestoreResult> {
-  return (dispatch, getState) => {
-    const deletedIds = new Set(
-      getState()
-        .photoDiary.deleteJobs.filter((job) => job.identity.installId === identity.installId)
-        .map(({ photoId }) => photoId),
-    );
-    if (deletedIds.has(null)) {
-      return { error: 'backupDeleted' };
-    }
-    const today = selectCurrentDate(getState());
-    const photos = remotePhotos
-      .filter(({ remoteId }) => !deletedIds.has(remoteId))
-      .map(({ remoteId, caption, takenAt, sizeBytes }) =>
-        createUploadedPhoto({ id: remoteId, caption, takenAt: takenAt ?? today, sizeBytes }),
-      );
-
-    // A photo that exists only in the current install could not move to another one.
-    const restoredIds = new Set(photos.map(({ id }) => id));
-    const hasCloudOnlyPhotos = selectPhotos(getState()).some(
-      ({ id, remoteId }) => remoteId !== null && !fileIds.has(id) && !restoredIds.has(id),
-    );
-    if (hasCloudOnlyPhotos && selectIdentity(getState())?.installId !== identity.installId) {
-      return { error: 'downloadsUnfinished' };
-    }
-
-    dispatch(backupAdopted({ identity, photos }));
-    const photoIds = selectPhotos(getState()).map(({ id }) => id);
-    dispatch(filesChecked({ missingPhotoIds: photoIds.filter((id) => !fileIds.has(id)) }));
-    return { photoCount: photos.length };
-  };
+): boolean {
+  const restoredIds = new Set(selectLivePhotos(state, backup).map(({ remoteId }) => remoteId));
+  return selectLivePhotos(state, replacedBackup).some(
+    ({ remoteId }) => !fileIds.has(remoteId) && !restoredIds.has(remoteId),
+  );
 }
 
 function toRestoreError(error: unknown): RestoreError {
