@@ -4,7 +4,15 @@ import { expect, type Page } from '@playwright/test';
 
 import { createDeviceIdentity, type DeviceIdentity } from '../../src/domain/deviceIdentity';
 import { API_URL } from '../environment';
-import { getButton, openTab, pickDate, pressButton, readStored } from './app';
+import {
+  getButton,
+  getVisibleText,
+  launchApp,
+  openTab,
+  pickDate,
+  pressButton,
+  readStored,
+} from './app';
 
 /** Matches the requests that upload, download or delete one photo. */
 export const PHOTO_URL_PATTERN = `${API_URL}/photos/*/*`;
@@ -60,6 +68,12 @@ export async function addPhoto(page: Page, { jpeg, caption = '', date }: NewPhot
   }
   await pressButton(page, 'Save photo');
   await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+export async function openDemoDiary(page: Page) {
+  await launchApp(page, { scenario: 'week21' });
+  await openTab(page, 'Photos');
+  await expect(getVisibleText(page, '9 photos · 9 backed up')).toBeVisible();
 }
 
 export async function openSettings(page: Page) {

@@ -8,6 +8,8 @@ import {
 import { clamp, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+/** A pinch that ends below this scale looks unzoomed, so it returns to 1 and swipes work again. */
+const MIN_ZOOMED_SCALE = 1.2;
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 const DOUBLE_TAP_MAX_DISTANCE = 16;
@@ -45,6 +47,8 @@ export function usePagerGestures({
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
+  /** False for a drag that began on a zoomed page or became a pinch. */
+  const isSwiping = useSharedValue(false);
 
   useEffect(() => {
     position.set(withTiming(index));
@@ -60,9 +64,18 @@ export function usePagerGestures({
     offsetY.set(clamp(y, -overflow * height, overflow * height));
   };
 
+  /** Animates to `targetScale`, keeping the point (`x`, `y`) of the unzoomed page where it is. */
+  const animateZoom = (targetScale: number, x: number, y: number): void => {
+    'worklet';
+    scale.set(withTiming(targetScale));
+    offsetX.set(withTiming((x - width / 2) * (1 - targetScale)));
+    offsetY.set(withTiming((y - height / 2) * (1 - targetScale)));
+  };
+
   const pinch = usePinchGesture({
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
+      isSwiping.set(false);
       const previousScale = scale.get();
       scale.set(clamp(previousScale * scaleChange, 1, MAX_SCALE));
       // The point between the fingers stays where it is.
@@ -72,6 +85,12 @@ export function usePagerGestures({
         offsetY.get() * ratio + (focalY - height / 2) * (1 - ratio),
       );
     },
+    onDeactivate: () => {
+      'worklet';
+      if (scale.get() < MIN_ZOOMED_SCALE) {
+        animateZoom(1, 0, 0);
+      }
+    },
   });
 
   const doubleTap = useTapGesture({
@@ -79,27 +98,28 @@ export function usePagerGestures({
     maxDistance: DOUBLE_TAP_MAX_DISTANCE,
     onActivate: ({ x, y }) => {
       'worklet';
-      const targetScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
-      scale.set(withTiming(targetScale));
-      offsetX.set(withTiming((x - width / 2) * (1 - targetScale)));
-      offsetY.set(withTiming((y - height / 2) * (1 - targetScale)));
+      animateZoom(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE, x, y);
     },
   });
 
   const pan = usePanGesture({
     averageTouches: true,
-    onUpdate: ({ changeX, changeY, numberOfPointers }) => {
+    onActivate: ({ numberOfPointers }) => {
       'worklet';
-      if (scale.get() > 1) {
-        moveZoomedPage(offsetX.get() + changeX, offsetY.get() + changeY);
-      } else if (numberOfPointers === 1) {
+      isSwiping.set(numberOfPointers === 1 && scale.get() === 1);
+    },
+    onUpdate: ({ changeX, changeY }) => {
+      'worklet';
+      if (isSwiping.get()) {
         position.set(clamp(position.get() - changeX / width, 0, pageCount - 1));
+      } else if (scale.get() >= MIN_ZOOMED_SCALE) {
+        moveZoomedPage(offsetX.get() + changeX, offsetY.get() + changeY);
       }
     },
     onDeactivate: ({ velocityX }) => {
       'worklet';
       const projection = position.get() - (velocityX * SWIPE_PROJECTION_SECONDS) / width;
-      const step = scale.get() > 1 ? 0 : clamp(Math.round(projection) - index, -1, 1);
+      const step = isSwiping.get() ? clamp(Math.round(projection) - index, -1, 1) : 0;
       const targetIndex = clamp(index + step, 0, pageCount - 1);
       position.set(withTiming(targetIndex));
       scheduleOnRN(onIndexChange, targetIndex);
