@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { NOW } from '../../../test/builders';
-import { buildPendingPhoto, buildUploadedPhoto } from '../../../test/photoBuilders';
+import { buildPendingPhoto, buildUploadedPhoto, IDENTITY } from '../../../test/photoBuilders';
 import { createDeviceWithPhotos } from '../../../test/photoDevice';
-import { openTab, pressButton, renderApp } from '../../../test/renderApp';
+import { advanceTime, openTab, pressButton, renderApp } from '../../../test/renderApp';
 
 const OLDER_PHOTO = buildUploadedPhoto('older', { caption: 'Older' });
 
@@ -35,6 +35,22 @@ it('shows the next photo after a deletion', async () => {
 
   expect(screen.getByText('Older')).toBeOnTheScreen();
   expect(screen.getByText('1 of 1')).toBeOnTheScreen();
+});
+
+it('closes the delete question when its photo leaves the diary', async () => {
+  const services = createDeviceWithPhotos([OLDER_PHOTO, buildUploadedPhoto('undownloaded')]);
+  services.photoFiles.photos.delete('undownloaded');
+  await services.photoStore.removeAll(IDENTITY);
+  services.photoStore.delayMs = 10_000;
+  await renderApp(services);
+  await openTab('Photos');
+  await pressButton(/Restoring$/);
+  await pressButton('Delete');
+
+  await advanceTime(10_000);
+
+  expect(screen.getByText('Older')).toBeOnTheScreen();
+  expect(screen.queryByText('Delete this photo?')).not.toBeOnTheScreen();
 });
 
 it('gives the reason for a failure', async () => {

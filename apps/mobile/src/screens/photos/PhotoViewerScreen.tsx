@@ -51,7 +51,8 @@ export function PhotoViewerScreen({ route, navigation }: PhotoViewerScreenProps)
               photoCount={photoCount}
               onIndexChange={setChosenIndex}
             />
-            <ViewerActions photoId={photo.id} />
+            {/* The key closes the delete question if another photo takes this index. */}
+            <ViewerActions key={photo.id} photoId={photo.id} />
           </>
         )}
       </View>
