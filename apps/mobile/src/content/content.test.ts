@@ -174,10 +174,19 @@ describe('routines.json', () => {
     expect(imageKeys.filter((key) => !key.startsWith(keyPrefix))).toEqual([]);
   });
 
+  const recoveryRoutines = ROUTINE_LEVELS.flatMap((level) => getRoutines(level, 'recovery'));
+
+  it('assumes no birth in the words of a recovery routine', () => {
+    const texts = recoveryRoutines.flatMap(({ name, summary, steps }) => [
+      name,
+      summary,
+      ...steps.flatMap(({ title, instruction }) => [title, instruction]),
+    ]);
+    expect(texts.filter((text) => /birth|baby|bump|postnatal/i.test(text))).toEqual([]);
+  });
+
   it('shows no pram in a recovery routine', () => {
-    const imageKeys = ROUTINE_LEVELS.flatMap((level) => getRoutines(level, 'recovery')).flatMap(
-      getRoutineImageKeys,
-    );
+    const imageKeys = recoveryRoutines.flatMap(getRoutineImageKeys);
     expect(imageKeys.filter((key) => key.includes('pram'))).toEqual([]);
   });
 });

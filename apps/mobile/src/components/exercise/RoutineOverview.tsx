@@ -72,9 +72,9 @@ export function RoutineOverview({
           />
         }
       >
-        {stage === 'pregnancy' && routine.routineStage === 'afterBirth' && (
+        {routine.routineStage !== safetyStage && (
           <InlineNotice
-            message={t('exercise.overview.notInPregnancy')}
+            message={t(`exercise.overview.otherStageWarnings.${routine.routineStage}`)}
             tone="warning"
             icon="alert-outline"
           />

@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 
 import type { Routine, RoutineStage } from '../../content/routines';
 import { isPaused, type Playback } from '../../domain/routinePlayback';
@@ -17,6 +17,7 @@ interface RoutinePlayerProps {
   routine: Routine;
   safetyStage: RoutineStage;
   onFinish(playback: Playback): void;
+  /** Called when the screen closes before the end, by Stop or by the widget's link. */
   onStop(playback: Playback): void;
 }
 
@@ -28,6 +29,7 @@ export function RoutinePlayer({
   onFinish,
   onStop,
 }: RoutinePlayerProps): ReactElement {
+  const navigation = useNavigation();
   const { backButton } = useServices();
   const { playback, pause, resume, skip } = useRoutinePlayback(steps, onFinish);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
@@ -47,6 +49,11 @@ export function RoutinePlayer({
       () => backButton.subscribe(() => openSheet('stopQuestion')),
       [backButton, openSheet],
     ),
+  );
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => onStop(playback)),
+    [navigation, onStop, playback],
   );
 
   const footer = (
@@ -77,7 +84,7 @@ export function RoutinePlayer({
           }}
           onStop={() => {
             closeSheet();
-            onStop(playback);
+            navigation.goBack();
           }}
           onClose={closeSheet}
         />

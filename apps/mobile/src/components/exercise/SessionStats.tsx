@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Playback } from '../../domain/routinePlayback';
+import { MINUTE_MS } from '../../domain/timeSpan';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectFinishedCountThisWeek } from '../../store/exercise/exerciseSessionsSlice';
 import { COMPACT_FONT_SCALE_LIMIT, createThemedStyles, spacing } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-
-const MS_PER_MINUTE = 60_000;
 
 export function SessionStats({ playback }: { playback: Playback }): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +16,7 @@ export function SessionStats({ playback }: { playback: Playback }): ReactElement
   const finishedCount = useAppSelector(selectFinishedCountThisWeek);
   const stats = [
     {
-      value: t('exercise.minutes', { count: Math.round(playback.playedMs / MS_PER_MINUTE) }),
+      value: t('exercise.minutes', { count: Math.round(playback.playedMs / MINUTE_MS) }),
       label: t('exercise.finished.moving'),
     },
     {

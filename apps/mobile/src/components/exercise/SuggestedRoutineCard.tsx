@@ -44,7 +44,6 @@ export function SuggestedRoutineCard({
           onPress={onPress}
         />
       </View>
-
       <PoseImage
         imageKey={routine.image}
         width={Math.min(window.width - RESERVED_WIDTH, MAX_IMAGE_WIDTH)}

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { buildPregnancy, NOW } from '../../../test/builders';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
@@ -74,6 +75,25 @@ it('saves an unfinished session when stopped', async () => {
     { completedSteps: 1, finished: false },
   ]);
   expect(screen.getByRole('button', { name: 'Start Breathe and unwind' })).toBeOnTheScreen();
+});
+
+it('saves an unfinished session when the widget’s link closes the player', async () => {
+  const { storage } = await startRoutine();
+  await advanceTime(FIRST_STEP_MS);
+  const handleUrl = jest.mocked(Linking.addEventListener).mock.lastCall![1];
+  await act(async () => handleUrl({ url: 'tenmoons://home' }));
+  await advanceTime(0);
+  expect(storage.getStored('exerciseSessions')).toMatchObject([
+    { completedSteps: 1, finished: false },
+  ]);
+});
+
+it('disables the back swipe only while playing', async () => {
+  const getLockedScreens = () => screen.UNSAFE_queryAllByProps({ gestureEnabled: false });
+  await startRoutine(false);
+  const lockedCount = getLockedScreens().length;
+  await pressButton('I understand, let’s start');
+  expect(getLockedScreens().length).toBeGreaterThan(lockedCount);
 });
 
 it('pauses when the app leaves the foreground, and stays paused on return', async () => {

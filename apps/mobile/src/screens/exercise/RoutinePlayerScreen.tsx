@@ -1,5 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { RoutineOverview } from '../../components/exercise/RoutineOverview';
 import { RoutinePlayer } from '../../components/exercise/RoutinePlayer';
@@ -28,6 +28,11 @@ export function RoutinePlayerScreen({ route, navigation }: RoutinePlayerScreenPr
   // The warning signs follow the user's own stage, whichever stage the routine is for.
   const safetyStage =
     useAppSelector(selectExerciseStage) === 'pregnancy' ? 'pregnancy' : 'afterBirth';
+
+  // While playing, iOS's back swipe would skip the stop question.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: phase.name !== 'playing' });
+  }, [navigation, phase.name]);
 
   function saveSession(startedAt: Timestamp, playback: Playback): void {
     dispatch(
@@ -61,10 +66,7 @@ export function RoutinePlayerScreen({ route, navigation }: RoutinePlayerScreenPr
             saveSession(phase.startedAt, playback);
             setPhase({ name: 'finished', playback });
           }}
-          onStop={(playback) => {
-            saveSession(phase.startedAt, playback);
-            navigation.goBack();
-          }}
+          onStop={(playback) => saveSession(phase.startedAt, playback)}
         />
       );
     case 'finished':
