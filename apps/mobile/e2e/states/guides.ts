@@ -44,6 +44,11 @@ export const guideStates: ScreenStates = {
     await searchFor(page, 'sleep');
     await expect(getButton(page, /^Sleeping well with a bump/)).toBeVisible();
   },
+  'guides-search-symptom': async (page) => {
+    await searchFor(page, 'bleeding');
+    await expect(getButton(page, 'Call maternity unit')).toBeVisible();
+    await expect(getButton(page, /^Bleeding or pain later on/)).toBeVisible();
+  },
   'guides-search-weeks': async (page) => {
     await searchFor(page, 'week 30');
     await expect(getButton(page, /^Week 30 /)).toBeVisible();

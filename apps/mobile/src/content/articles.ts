@@ -6,6 +6,8 @@ export type ArticleSection = (typeof ARTICLE_SECTIONS)[number];
 /** A section, or the articles of every section whose audience is new parents. */
 export type GuideShelf = ArticleSection | 'newParents';
 
+export type ArticleAudience = 'pregnancy' | 'newParents' | 'loss';
+
 export interface ArticleSource {
   title: string;
   url: string;
@@ -23,7 +25,7 @@ export interface Article {
   icon: string;
   /** The position within `section`. */
   order: number;
-  audience: 'pregnancy' | 'newParents' | 'loss';
+  audience: ArticleAudience;
   /** The inclusive range of weeks in which the article is suggested. */
   weeks: { from: number; to: number } | null;
   sources: ArticleSource[];

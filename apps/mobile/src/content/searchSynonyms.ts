@@ -47,6 +47,7 @@ export const SEARCH_SYNONYMS = new Map(
     preference: 'plan',
     premature: 'preterm preemie',
     scan: 'ultrasound sonogram',
+    shellfish: 'prawn shrimp oyster mussel crab lobster',
     sickness: 'nausea nauseous vomiting puking throwing up',
     sleeping: 'insomnia',
     smoking: 'cigarette tobacco vaping',

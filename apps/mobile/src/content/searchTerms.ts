@@ -2,9 +2,14 @@ import { SEARCH_SYNONYMS } from './searchSynonyms';
 
 /** Words that frame a question, such as "is it safe to…", and need not appear in a result. */
 const STOP_WORDS = new Set(
-  `a about am an and are can do does during eat for have how i im in is it me my of ok okay on
-  or pregnancy pregnant safe should take the to what when while why with`.split(/\s+/),
+  `a about am an and any are at be been can cant could did didnt do does doesnt dont during
+  feel felt for get got had has hasnt have havent how i if im in is isnt it its ive just me much my
+  no normal not of ok okay on or pregnancy pregnant safe should still take the there to today use
+  want what whats when which while why will with wont`.split(/\s+/),
 );
+
+/** In "bleeding at 6 weeks" the age is not the subject, and would match the wrong guides. */
+const TRAILING_AGE = / (at |in )?(\d+ ?weeks|week ?\d+)( pregnant)?$/;
 
 /** Returns the words of `text` in lower case, without accents or punctuation. */
 export function splitWords(text: string): string[] {
@@ -25,8 +30,11 @@ export function getIndexTerms(word: string): string[] {
 /** A `query` of only stop words keeps its last one, which may be the start of a longer word. */
 export function getQueryTerms(query: string): string[] {
   const words = splitWords(query);
-  const keywords = words.filter((word) => !STOP_WORDS.has(word));
-  return (keywords.length > 0 ? keywords : words.slice(-1)).map(toSingular);
+  const wordsWithoutAge = words.join(' ').replace(TRAILING_AGE, '').split(' ');
+  const keywords = [wordsWithoutAge, words]
+    .map((candidates) => candidates.filter((word) => word !== '' && !STOP_WORDS.has(word)))
+    .find((candidates) => candidates.length > 0);
+  return (keywords ?? words.slice(-1)).map(toSingular);
 }
 
 /** "week 2" must not match week 20, nor the "c" of "c section" every word that starts with it. */

@@ -33,7 +33,7 @@ export function GuideLibrary(): ReactElement {
         {ARTICLE_SECTIONS.map((section) => (
           <ShelfTile key={section} shelf={section} />
         ))}
-        {!isAfterBirth && <ShelfTile shelf="newParents" isWide />}
+        {!isAfterBirth && !isAfterLoss && <ShelfTile shelf="newParents" isWide />}
       </View>
       {week !== undefined && (
         <ArticleList title={t('guides.forWeek', { week })} articles={getWeekArticles(week)} />

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { sortLossArticlesFirst } from '../../content/articles';
 import { type GuideIndex, searchGuides } from '../../content/guideSearch';
 import { getQueryTerms } from '../../content/searchTerms';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectIsAfterLoss } from '../../store/pregnanciesSlice';
+import { selectGestation } from '../../store/pregnanciesSlice';
+import { selectArticleAudience } from '../../store/selectArticleAudience';
 import { useTheme } from '../../theme';
 import { EmptyState } from '../ui/EmptyState';
 import { ArticleRow } from './ArticleRow';
@@ -25,7 +25,8 @@ const COLLAPSED_WEEK_COUNT = 2;
 export function SearchResults({ index, query }: SearchResultsProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isAfterLoss = useAppSelector(selectIsAfterLoss);
+  const audience = useAppSelector(selectArticleAudience);
+  const week = useAppSelector((state) => selectGestation(state)?.week);
   if (!index) {
     return (
       <ActivityIndicator
@@ -36,9 +37,7 @@ export function SearchResults({ index, query }: SearchResultsProps): ReactElemen
     );
   }
 
-  const matches = searchGuides(index, query);
-  const articles = isAfterLoss ? sortLossArticlesFirst(matches.articles) : matches.articles;
-  const weeks = isAfterLoss ? [] : matches.weeks;
+  const { articles, weeks, isBestMatchWeek } = searchGuides(index, query, { audience, week });
   if (articles.length === 0 && weeks.length === 0) {
     return (
       <EmptyState
@@ -74,5 +73,5 @@ export function SearchResults({ index, query }: SearchResultsProps): ReactElemen
       getExpandLabel={(count) => t('guides.search.moreWeeks', { count })}
     />
   );
-  return <>{matches.isBestMatchWeek ? [weekGroup, articleGroup] : [articleGroup, weekGroup]}</>;
+  return <>{isBestMatchWeek ? [weekGroup, articleGroup] : [articleGroup, weekGroup]}</>;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { type ImageSourcePropType, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ImageSourcePropType, StyleSheet, View } from 'react-native';
 
+import { useIsLayoutNarrow } from '../../hooks/useIsLayoutNarrow';
 import { type Tone, useTheme } from '../../theme';
 import { Illustration } from '../ui/Illustration';
 
@@ -9,12 +10,9 @@ interface ThumbnailProps {
   tone: Tone;
 }
 
-/** A narrower window gets a smaller tile, which leaves room for long words beside it. */
-const NARROW_WINDOW_WIDTH = 360;
-
 export function Thumbnail({ source, tone }: ThumbnailProps): ReactElement {
   const { colors } = useTheme();
-  const size = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 32 : 56;
+  const size = useIsLayoutNarrow() ? 32 : 56;
   const tileStyle = {
     width: size,
     height: size,

@@ -42,6 +42,13 @@ describe('search', () => {
     expect(screen.getByRole('button', { name: /When to call your midwife/ })).toBeOnTheScreen();
   });
 
+  it('tells her to call when the query names a warning sign', async () => {
+    await openGuides();
+    await searchFor('baby not moving');
+    expect(screen.getByText(/^Your baby moves less/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Call maternity unit' })).toBeOnTheScreen();
+  });
+
   it('returns to the sections when cleared', async () => {
     await openGuides();
     await searchFor('sleep');
@@ -87,6 +94,11 @@ describe('after a loss', () => {
     await openGuides(pregnancy);
     expect(screen.getByText('Support for you')).toBeOnTheScreen();
     expect(screen.queryByText(/^For week/)).not.toBeOnTheScreen();
+  });
+
+  it('offers no section for new parents', async () => {
+    await openGuides(pregnancy);
+    expect(screen.queryByText('New parents and partners')).not.toBeOnTheScreen();
   });
 
   it('finds no weeks', async () => {
