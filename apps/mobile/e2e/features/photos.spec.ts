@@ -91,6 +91,23 @@ test('acceptance check 11: deleting all data empties the phone and the cloud', a
   expect(await hashLocalFiles(page)).toEqual({});
 });
 
+test('a second tap on "Keep them in the cloud" does not dismiss the code', async ({ page }) => {
+  await openDemoDiary(page);
+  await openSettings(page);
+  await confirmDeleteAllData(page);
+  const keepButton = getButton(page, 'Keep them in the cloud');
+  // A trial click waits until the sheet has stopped moving.
+  await keepButton.click({ trial: true });
+  const keepBox = (await keepButton.boundingBox())!;
+
+  await keepButton.click();
+
+  const savedButton = getButton(page, 'I’ve saved it');
+  await expect(savedButton).toBeInViewport({ ratio: 1 });
+  await savedButton.click({ trial: true });
+  expect((await savedButton.boundingBox())!.y).toBeGreaterThan(keepBox.y + keepBox.height);
+});
+
 test('a restore into an empty app gives the same bytes, captions and weeks', async ({
   page,
   browser,

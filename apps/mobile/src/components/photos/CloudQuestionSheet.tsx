@@ -6,7 +6,9 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { cloudQuestionAnswered } from '../../store/photos/photoDiarySlice';
 import { selectIsOnline } from '../../store/photos/photoSelectors';
 import { ActionButton } from '../ui/ActionButton';
+import { AppText } from '../ui/AppText';
 import { ModalSheet } from '../ui/ModalSheet';
+import { SheetHeader } from '../ui/SheetHeader';
 import { SheetMessage } from '../ui/SheetMessage';
 import { showSnackbar } from '../ui/Snackbar';
 import { RecoveryCodePanel } from './RecoveryCodePanel';
@@ -30,12 +32,10 @@ export function CloudQuestionSheet({ identities }: { identities: DeviceIdentity[
   return (
     <ModalSheet label={t('photos.cloud.title')} isDismissible={false} onClose={showQuestion}>
       {isShowingCodes ? (
+        // Both last buttons are irreversible, so no button that switches the view may lie over one.
         <>
-          <SheetMessage
-            icon="key-variant"
-            title={t('photos.cloud.codeTitle')}
-            message={t('photos.cloud.codeBody', { count: identities.length })}
-          />
+          <SheetHeader title={t('photos.cloud.codeTitle')} onClose={showQuestion} />
+          <AppText>{t('photos.cloud.codeBody', { count: identities.length })}</AppText>
           {identities.map(({ recoveryCode }) => (
             <RecoveryCodePanel key={recoveryCode} recoveryCode={recoveryCode} />
           ))}
@@ -43,7 +43,6 @@ export function CloudQuestionSheet({ identities }: { identities: DeviceIdentity[
             label={t('photos.cloud.codeSaved')}
             onPress={() => dispatch(cloudQuestionAnswered('keep'))}
           />
-          <ActionButton label={t('common.back')} variant="plain" isCompact onPress={showQuestion} />
         </>
       ) : (
         // The destructive button is last, away from where the one that opened this sheet was.
