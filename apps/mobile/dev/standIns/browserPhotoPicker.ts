@@ -9,6 +9,10 @@ export const browserPhotoPicker: PhotoPicker = {
     if (source === 'camera' && (await isCameraDenied())) {
       return { status: 'failed', error: 'cameraDenied' };
     }
+    // A browser has no library permission, so this key stands in for a denial.
+    if (source === 'library' && sessionStorage.getItem('isLibraryDenied')) {
+      return { status: 'failed', error: 'libraryDenied' };
+    }
     const file = await chooseFile(source);
     if (!file) {
       return { status: 'cancelled' };

@@ -12,6 +12,7 @@ import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ModalSheet } from '../ui/ModalSheet';
 import { SheetMessage } from '../ui/SheetMessage';
+import { hideSnackbar } from '../ui/Snackbar';
 import { ButtonRow } from './ButtonRow';
 import { RecoveryCodePanel } from './RecoveryCodePanel';
 
@@ -22,6 +23,11 @@ export function RecoveryCodeOffer(): ReactElement {
   const identity = useAppSelector(selectIdentity);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const acknowledgeCode = (): void => void dispatch(recoveryCodeAcknowledged());
+  const openSheet = (): void => {
+    // "Photo saved" would cover the sheet's button.
+    hideSnackbar();
+    setIsSheetOpen(true);
+  };
   return (
     <Card style={styles.card}>
       <View style={styles.message}>
@@ -34,11 +40,7 @@ export function RecoveryCodeOffer(): ReactElement {
       <ButtonRow
         buttons={[
           { label: t('photos.code.offerDecline'), variant: 'plain', onPress: acknowledgeCode },
-          {
-            label: t('photos.code.offerAccept'),
-            variant: 'tonal',
-            onPress: () => setIsSheetOpen(true),
-          },
+          { label: t('photos.code.offerAccept'), variant: 'tonal', onPress: openSheet },
         ]}
         isCompact
       />

@@ -155,7 +155,7 @@ it('offers no way to add a photo while the diary is unreadable', async () => {
 
   await openDiary(services);
 
-  expect(screen.getByText('We couldn’t open your diary')).toBeOnTheScreen();
+  expect(screen.getByText('Your diary didn’t open')).toBeOnTheScreen();
   expect(screen.queryByText('Take a photo')).not.toBeOnTheScreen();
 });
 
