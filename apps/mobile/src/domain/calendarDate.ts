@@ -1,5 +1,4 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
@@ -26,11 +25,13 @@ export function parseCalendarDate(date: CalendarDate): Date {
   return parseISO(date);
 }
 
+// Day arithmetic runs in UTC, where every day has 24 hours and no time zone has to be looked up.
+
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
+  return toTimestamp(Date.parse(date) + dayCount * millisecondsInDay).slice(0, date.length);
 }
 
 /** Returns a negative count when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }

@@ -1,21 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
+import { useCallback, useContext } from 'react';
 
 import type { WeekSection } from '../navigators/routes';
 import { useServices } from './useServices';
 
-/** Returns a function that opens Week Detail above Home, or changes its week if it is open. */
+/**
+ * Returns a function that opens Week Detail above Home, or changes its week if it is open. The Today
+ * tab must be focused.
+ */
 export function useOpenWeek(): (week: number, section?: WeekSection) => void {
-  const navigation = useNavigation();
+  // The container hands an action straight to the focused stack, also from the tab bar outside it.
+  // Nested params would render every navigator on the way once more.
+  const container = useContext(NavigationContainerRefContext);
   const { haptics } = useServices();
   return useCallback(
     (week, section) => {
       haptics.play('selection');
-      navigation.navigate('Tabs', {
-        screen: 'Today',
-        params: { screen: 'WeekDetail', params: { week, section }, initial: false },
-      });
+      container?.dispatch(CommonActions.navigate('WeekDetail', { week, section }));
     },
-    [haptics, navigation],
+    [container, haptics],
   );
 }

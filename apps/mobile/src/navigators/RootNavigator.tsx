@@ -43,11 +43,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Article" component={ArticleScreen} />
             <Stack.Screen name="UrgentHelp" component={UrgentHelpScreen} />
-            <Stack.Screen
-              name="RoutinePlayer"
-              component={RoutinePlayerScreen}
-              options={{ gestureEnabled: false }}
-            />
+            <Stack.Screen name="RoutinePlayer" component={RoutinePlayerScreen} />
             <Stack.Screen name="KickCounter" component={KickCounterScreen} />
             <Stack.Screen name="Weight" component={WeightScreen} />
             <Stack.Screen name="Contractions" component={ContractionsScreen} />

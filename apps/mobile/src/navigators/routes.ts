@@ -23,6 +23,8 @@ export type TabParamList = {
   Photos: undefined;
 };
 
+export type TabName = keyof TabParamList;
+
 /** Without `pregnancyId` a screen shows the current pregnancy. */
 type HistoryParams = { pregnancyId?: string } | undefined;
 

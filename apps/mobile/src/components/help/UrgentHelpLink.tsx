@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { PressableScale } from '../ui/PressableScale';
 
-export function UrgentHelpLink(): ReactElement {
+export const UrgentHelpLink = memo(function UrgentHelpLink(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -27,7 +27,7 @@ export function UrgentHelpLink(): ReactElement {
       <Icon name="chevron-right" color="critical" />
     </PressableScale>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   link: {

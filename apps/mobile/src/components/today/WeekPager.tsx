@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,7 +16,11 @@ import { PressableScale } from '../ui/PressableScale';
 const FONT_SCALE_LIMIT = 1.1;
 
 /** The arrows in the bottom bar. `openWeek` is the week in Week Detail, or null on Home. */
-export function WeekPager({ openWeek }: { openWeek: number | null }): ReactElement | null {
+export const WeekPager = memo(function WeekPager({
+  openWeek,
+}: {
+  openWeek: number | null;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -56,7 +60,7 @@ export function WeekPager({ openWeek }: { openWeek: number | null }): ReactEleme
       <Arrow direction="next" week={week + 1} isShort={isAwayFromCurrentWeek} />
     </View>
   );
-}
+});
 
 interface ArrowProps {
   direction: 'previous' | 'next';

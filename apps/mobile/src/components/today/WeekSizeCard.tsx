@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { Footnote } from '../ui/Footnote';
 import { Illustration } from '../ui/Illustration';
 import { WeekGallery } from './WeekGallery';
 
-export function WeekSizeCard({ week }: { week: number }): ReactElement {
+export const WeekSizeCard = memo(function WeekSizeCard({ week }: { week: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width } = useWindowDimensions();
@@ -48,7 +48,7 @@ export function WeekSizeCard({ week }: { week: number }): ReactElement {
       {figures.length > 0 && <Footnote icon="ruler" text={t('today.size.note')} />}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   section: { gap: spacing.xs },

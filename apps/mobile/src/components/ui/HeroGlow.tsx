@@ -1,11 +1,11 @@
-import { type ReactElement, useId } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
 import { useTheme } from '../../theme';
 
 /** A soft disc of light, centred in its parent and free to overflow it. Place it first. */
-export function HeroGlow({ diameter }: { diameter: number }): ReactElement {
+export const HeroGlow = memo(function HeroGlow({ diameter }: { diameter: number }): ReactElement {
   const { colors } = useTheme();
   const gradientId = useId();
   const radius = diameter / 2;
@@ -25,7 +25,7 @@ export function HeroGlow({ diameter }: { diameter: number }): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   glow: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },

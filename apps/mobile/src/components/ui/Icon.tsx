@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { type ColorName, useTheme } from '../../theme';
 
@@ -15,7 +15,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessibility label. */
-export function Icon({ name, color, size = 24 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, color, size = 24 }: IconProps): ReactElement {
   const { colors } = useTheme();
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Tone, useTheme } from '../../theme';
@@ -11,7 +11,7 @@ interface IconTileProps {
   shape?: 'square' | 'circle';
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   icon,
   tone = 'accent',
   size = 44,
@@ -29,6 +29,6 @@ export function IconTile({
       <Icon name={icon} color={tone} size={Math.max(22, size / 2)} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Image, type ImageSourcePropType } from 'react-native';
 
 interface IllustrationProps {
@@ -11,7 +11,7 @@ interface IllustrationProps {
   label?: string;
 }
 
-export function Illustration({
+export const Illustration = memo(function Illustration({
   source,
   width,
   height = width,
@@ -29,4 +29,4 @@ export function Illustration({
       style={{ width, height, borderRadius }}
     />
   );
-}
+});

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Footnote } from './Footnote';
 
-export function MedicalDisclaimer(): ReactElement {
+export const MedicalDisclaimer = memo(function MedicalDisclaimer(): ReactElement {
   const { t } = useTranslation();
   return <Footnote icon="information-outline" text={t('common.disclaimer')} />;
-}
+});

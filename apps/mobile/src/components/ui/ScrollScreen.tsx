@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { createThemedStyles, spacing } from '../../theme';
@@ -25,6 +25,7 @@ export function ScrollScreen({ header, scrollViewRef, children }: ScrollScreenPr
         ref={scrollViewRef}
         scrollEventThrottle={100}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -29,7 +29,7 @@ interface StarFieldProps {
 }
 
 /** Stars behind the content of its parent, centred in it. Place it first. */
-export function StarField({ height, width }: StarFieldProps): ReactElement {
+export const StarField = memo(function StarField({ height, width }: StarFieldProps): ReactElement {
   const { colors } = useTheme();
   const window = useWindowDimensions();
   const fieldWidth = width ?? window.width;
@@ -60,7 +60,7 @@ export function StarField({ height, width }: StarFieldProps): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   field: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },

@@ -1,17 +1,19 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 
-import { WeekGuideLinks } from '../../components/guides/WeekGuideLinks';
 import { UrgentHelpLink } from '../../components/help/UrgentHelpLink';
-import { WeekSections } from '../../components/today/WeekSections';
+import { Paragraphs } from '../../components/today/Paragraphs';
+import { WeekAdvice } from '../../components/today/WeekAdvice';
+import { WeekSectionBlock } from '../../components/today/WeekSectionBlock';
 import { WeekSizeCard } from '../../components/today/WeekSizeCard';
 import { WeekStrip } from '../../components/today/WeekStrip';
 import { WeekTransition } from '../../components/today/WeekTransition';
 import { MedicalDisclaimer } from '../../components/ui/MedicalDisclaimer';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
+import { getWeekContent } from '../../content/weeks';
 import { useOpenWeek } from '../../hooks/useOpenWeek';
 import { useAppSelector } from '../../hooks/useStore';
 import { formatWeekTiming } from '../../i18n/weekText';
@@ -28,16 +30,21 @@ export function WeekDetailScreen({
   const dueDate = useAppSelector((state) => selectCurrentPregnancy(state)?.dueDate);
   const currentWeek = useAppSelector((state) => selectGestation(state)?.week);
   const scrollViewRef = useRef<ScrollView>(null);
+  // The advice starts below the screen's edge, so a new week paints before it renders.
+  const adviceWeek = useDeferredValue(week);
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [week]);
 
-  const scrollToRequestedSection = (laidOutSection: WeekSection, y: number): void => {
-    if (laidOutSection === section) {
-      scrollViewRef.current?.scrollTo({ y, animated: false });
-    }
-  };
+  const scrollToRequestedSection = useCallback(
+    (laidOutSection: WeekSection, y: number) => {
+      if (laidOutSection === section) {
+        scrollViewRef.current?.scrollTo({ y, animated: false });
+      }
+    },
+    [section],
+  );
 
   return (
     <ScrollScreen
@@ -54,8 +61,14 @@ export function WeekDetailScreen({
     >
       <WeekTransition week={week}>
         <WeekSizeCard week={week} />
-        <WeekSections week={week} onSectionLayout={scrollToRequestedSection} />
-        <WeekGuideLinks week={week} />
+        <WeekSectionBlock
+          icon="baby-face-outline"
+          tone="secondary"
+          title={t('today.sections.baby')}
+        >
+          <Paragraphs text={getWeekContent(week).babyText} />
+        </WeekSectionBlock>
+        <WeekAdvice week={adviceWeek} onSectionLayout={scrollToRequestedSection} />
         <UrgentHelpLink />
         <MedicalDisclaimer />
       </WeekTransition>

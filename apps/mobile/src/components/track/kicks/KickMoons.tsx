@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -28,13 +28,19 @@ export function KickMoons({ litCount }: { litCount: number }): ReactElement {
   );
 }
 
-function MoonLight({ isLit, isLatest }: { isLit: boolean; isLatest: boolean }): ReactElement {
+const MoonLight = memo(function MoonLight({
+  isLit,
+  isLatest,
+}: {
+  isLit: boolean;
+  isLatest: boolean;
+}): ReactElement {
   const styles = useStyles();
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isLit ? 1 : 0, { duration: FADE_DURATION_MS }),
   }));
   return <Animated.View style={[styles.light, isLatest && styles.halo, fadeStyle]} />;
-}
+});
 
 const circle = { width: MOON_DIAMETER, height: MOON_DIAMETER, borderRadius: MOON_DIAMETER / 2 };
 

@@ -1,31 +1,34 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getWeekContent, getWeekImages } from '../../content/weeks';
 import type { WeekSection } from '../../navigators/routes';
 import { spacing } from '../../theme';
+import { WeekGuideLinks } from '../guides/WeekGuideLinks';
 import { CallButton } from '../help/CallButton';
 import { AppText } from '../ui/AppText';
 import { BulletList } from '../ui/BulletList';
 import { Illustration } from '../ui/Illustration';
 import { TonalCard } from '../ui/TonalCard';
+import { Paragraphs } from './Paragraphs';
 import { WeekSectionBlock } from './WeekSectionBlock';
 
-interface WeekSectionsProps {
+interface WeekAdviceProps {
   week: number;
   /** Reports where a section starts, relative to the parent. */
   onSectionLayout(section: WeekSection, y: number): void;
 }
 
-export function WeekSections({ week, onSectionLayout }: WeekSectionsProps): ReactElement {
+/** The part of Week Detail that is for the mother: her body, recommendations and guides. */
+export const WeekAdvice = memo(function WeekAdvice({
+  week,
+  onSectionLayout,
+}: WeekAdviceProps): ReactElement {
   const { t } = useTranslation();
   const content = getWeekContent(week);
   return (
     <>
-      <WeekSectionBlock icon="baby-face-outline" tone="secondary" title={t('today.sections.baby')}>
-        <Paragraphs text={content.babyText} />
-      </WeekSectionBlock>
       <WeekSectionBlock
         icon="human-pregnant"
         tone="accent"
@@ -54,16 +57,9 @@ export function WeekSections({ week, onSectionLayout }: WeekSectionsProps): Reac
           <AppText>{content.partnerTip}</AppText>
         </TonalCard>
       </WeekSectionBlock>
+      <WeekGuideLinks week={week} />
     </>
   );
-}
-
-function Paragraphs({ text }: { text: string }): ReactElement[] {
-  return text.split('\n\n').map((paragraph, index) => (
-    <AppText key={index} variant="bodyLarge">
-      {paragraph}
-    </AppText>
-  ));
-}
+});
 
 const styles = StyleSheet.create({ bodyPicture: { alignItems: 'center', padding: spacing.xs } });
