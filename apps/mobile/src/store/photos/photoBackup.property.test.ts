@@ -12,6 +12,7 @@ import {
 } from '../../../test/photoDevice';
 import { startStore } from '../../../test/startStore';
 import type { DeviceIdentity } from '../../domain/deviceIdentity';
+import { getStorageKey, serializeCollection } from '../persistence/storageFormat';
 import type { AppStore } from '../types';
 import { deleteAllData } from './deleteAllData';
 import { cloudQuestionAnswered } from './photoDiarySlice';
@@ -65,6 +66,18 @@ class Simulation {
       isKilled = true;
       stop();
     };
+  }
+
+  /** Restarts with one invalid record, of a photo whose file is on the phone. */
+  async corruptRecord(choice: number) {
+    const { storage, photoFiles } = this.services;
+    const diary = storage.getStored('photoDiary')!;
+    const photo = diary.photos.filter(({ id }) => photoFiles.photos.has(id))[choice];
+    if (photo) {
+      photo.retries = -1;
+      storage.values.set(getStorageKey('photoDiary'), serializeCollection('photoDiary', diary));
+    }
+    await this.restart();
   }
 
   setServerMode(mode: ServerMode) {
@@ -177,6 +190,7 @@ const stepArbitrary = fc.oneof(
     advanceTime(durationMs),
   ),
   defineStep('restart', [null], (simulation) => simulation.restart()),
+  defineStep('corrupt', CHOICES, (simulation, choice) => simulation.corruptRecord(choice)),
   defineStep('restore', CHOICES, (simulation, choice) => simulation.restoreBackup(choice)),
   defineStep('deleteAll', ['delete', 'keep'] as const, (simulation, answer) =>
     simulation.deleteAllData(answer),

@@ -51,6 +51,15 @@ describe('a diary with an invalid record', () => {
     expect(store.getState().storageStatus.corruptNames).toEqual(['photoDiary']);
   });
 
+  it('keeps the identity when an earlier corrupt copy exists', async () => {
+    const services = createDeviceWithStoredFields(INVALID_RECORD);
+    services.storage.values.set(`${DIARY_KEY}.corrupt`, '{"version":1,"data":{}}');
+
+    const { store } = await startStore(services);
+
+    expect(getDiary(store).identity).toEqual(IDENTITY);
+  });
+
   it('runs its valid delete jobs', async () => {
     const deleteJobs = [{}, buildDeleteJob(null, OTHER_IDENTITY)];
     const services = createDeviceWithStoredFields({ deleteJobs });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { deviceIdentitySchema } from '../../domain/deviceIdentity';
 import { photoSchema } from '../../domain/photo';
-import { getCorruptCopyKey } from '../persistence/storageFormat';
+import { getStorageKey } from '../persistence/storageFormat';
 import { selectStorageStatus } from '../persistence/storageStatusSlice';
 import type { RootState } from '../rootReducer';
 import type { AppThunk } from '../types';
@@ -31,13 +31,13 @@ function selectIsDiaryCorrupt(state: RootState): boolean {
   return selectStorageStatus(state).corruptNames.includes('photoDiary');
 }
 
-/** If the stored diary failed validation, loads the parts of its copy that are valid. */
+/** Loads the valid parts of a diary that failed validation. Its key holds it until the first change. */
 export function salvageDiary(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     if (!selectIsDiaryCorrupt(getState())) {
       return;
     }
-    const key = getCorruptCopyKey('photoDiary');
+    const key = getStorageKey('photoDiary');
     try {
       const { [key]: text } = await services.storage.getMany([key]);
       const diary = lenientDiarySchema.parse(JSON.parse(text ?? '').data);
@@ -46,7 +46,7 @@ export function salvageDiary(): AppThunk<Promise<void>> {
         dispatch(diarySalvaged(diary));
       }
     } catch {
-      // The copy is not a JSON object. The storage notice already reports the corruption.
+      // The value is not a JSON object. The storage notice already reports the corruption.
     }
   };
 }
