@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useId } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -6,11 +6,11 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
 import { durationsMs, spacing, useTheme } from '../../theme';
 import { GradientFill } from '../ui/GradientFill';
 import { HeroGlow } from '../ui/HeroGlow';
+import { MoonDisc } from '../ui/MoonDisc';
 import { StarField } from '../ui/StarField';
 
 interface CounterButtonProps {
@@ -42,10 +42,9 @@ export function CounterButton({
   decoration,
   children,
 }: CounterButtonProps): ReactElement {
-  const { colors, isDark } = useTheme();
-  const gradientId = useId();
+  const theme = useTheme();
+  const { colors } = theme;
   const diameter = useCounterDiameter();
-  const radius = diameter / 2;
   const height = diameter + 2 * COUNTER_MARGIN;
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -68,25 +67,9 @@ export function CounterButton({
           onPress={() => onPress()}
           onPressIn={() => scale.set(withTiming(PRESSED_SCALE, { duration: durationsMs.press }))}
           onPressOut={() => scale.set(withSpring(1))}
-          style={{ borderRadius: radius }}
+          style={{ borderRadius: diameter / 2 }}
         >
-          <Svg aria-hidden width={diameter} height={diameter}>
-            <Defs>
-              <RadialGradient id={gradientId} cx="40%" cy="32%" r="75%">
-                <Stop offset={0} stopColor={colors.counterButtonCenter} />
-                <Stop offset={0.6} stopColor={colors.counterButtonMiddle} />
-                <Stop offset={1} stopColor={colors.counterButtonEdge} />
-              </RadialGradient>
-            </Defs>
-            <Circle
-              cx={radius}
-              cy={radius}
-              r={radius - 1}
-              fill={`url(#${gradientId})`}
-              stroke={isDark ? colors.accent : 'none'}
-              strokeWidth={2}
-            />
-          </Svg>
+          <MoonDisc diameter={diameter} theme={theme} />
           <View style={[StyleSheet.absoluteFill, styles.centered]}>{children}</View>
         </Pressable>
       </Animated.View>

@@ -1,7 +1,8 @@
-import { type ReactElement, useId } from 'react';
-import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+import type { ReactElement } from 'react';
+import { Circle } from 'react-native-svg';
 
 import { lightTheme } from '../../theme';
+import { MoonDisc } from './MoonDisc';
 
 const CRATERS = [
   { cx: 33, cy: 32, r: 10 },
@@ -15,21 +16,11 @@ const CRATERS = [
 
 /** Pale in both themes, since it is only drawn on the hero gradient. */
 export function FullMoon({ diameter }: { diameter: number }): ReactElement {
-  const { colors } = lightTheme;
-  const gradientId = useId();
   return (
-    <Svg aria-hidden width={diameter} height={diameter} viewBox="0 0 100 100">
-      <Defs>
-        <RadialGradient id={gradientId} cx="40%" cy="32%" r="75%">
-          <Stop offset={0} stopColor={colors.counterButtonCenter} />
-          <Stop offset={0.6} stopColor={colors.counterButtonMiddle} />
-          <Stop offset={1} stopColor={colors.counterButtonEdge} />
-        </RadialGradient>
-      </Defs>
-      <Circle cx={50} cy={50} r={50} fill={`url(#${gradientId})`} />
+    <MoonDisc diameter={diameter} theme={lightTheme}>
       {CRATERS.map((crater) => (
-        <Circle key={crater.cx} {...crater} fill={colors.secondary} opacity={0.11} />
+        <Circle key={crater.cx} {...crater} fill={lightTheme.colors.secondary} opacity={0.11} />
       ))}
-    </Svg>
+    </MoonDisc>
   );
 }

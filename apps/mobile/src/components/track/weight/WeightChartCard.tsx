@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -22,7 +22,7 @@ interface WeightChartCardProps {
   isActive: boolean;
 }
 
-export function WeightChartCard({
+export const WeightChartCard = memo(function WeightChartCard({
   pregnancy,
   points,
   isActive,
@@ -56,7 +56,7 @@ export function WeightChartCard({
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 10, marginTop: spacing.xs, marginHorizontal: spacing.gutter },

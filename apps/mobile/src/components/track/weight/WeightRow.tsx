@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import type { WeightEntry, WeightPoint } from '../../../domain/weightEntry';
 import { useAppSelector } from '../../../hooks/useStore';
@@ -18,6 +19,15 @@ interface WeightRowProps {
   point: WeightPoint;
   onEdit?(entry: WeightEntry): void;
   onDelete(entry: WeightEntry): void;
+}
+
+/** Every change to the entries derives new point objects, most with the values that they had. */
+function arePropsEqual(previous: WeightRowProps, next: WeightRowProps): boolean {
+  return (
+    shallowEqual(previous.point, next.point) &&
+    previous.onEdit === next.onEdit &&
+    previous.onDelete === next.onDelete
+  );
 }
 
 export const WeightRow = memo(function WeightRow({
@@ -51,7 +61,7 @@ export const WeightRow = memo(function WeightRow({
       </View>
     </SwipeToDeleteRow>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   values: {
