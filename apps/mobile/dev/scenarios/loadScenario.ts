@@ -32,6 +32,7 @@ export function isScenarioName(name: string | null): name is ScenarioName {
 export async function loadScenario(name: ScenarioName, services: AppServices): Promise<void> {
   const scenario: Scenario = SCENARIOS[name];
   await services.storage.removeMany(COLLECTION_NAMES.map(getStorageKey));
+  await services.photoFiles.removeAll();
   if (!scenario.pregnancy) {
     return;
   }

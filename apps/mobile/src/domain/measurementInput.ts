@@ -12,8 +12,6 @@ export type MeasurementError = 'outOfRange' | 'invalidParts';
 export type MeasurementResult =
   { metricValue: number | null; error: null } | { metricValue: null; error: MeasurementError };
 
-export const EMPTY_MEASUREMENT_INPUT: MeasurementInput = { major: '', value: '' };
-
 const DECIMAL_PATTERN = /^(\d+\.?\d*|\.\d+)$/;
 
 /** Blank input gives a null `metricValue` and no error. */
@@ -39,7 +37,7 @@ export function parseMeasurement(input: MeasurementInput, scale: Scale): Measure
 
 export function toMeasurementInput(metricValue: number | null, scale: Scale): MeasurementInput {
   if (metricValue === null) {
-    return EMPTY_MEASUREMENT_INPUT;
+    return { major: '', value: '' };
   }
   const { major, value } = toScaleParts(metricValue, scale);
   return { major: scale.major ? String(major) : '', value: String(value) };

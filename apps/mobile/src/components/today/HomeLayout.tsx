@@ -55,6 +55,13 @@ export function HomeLayout({
 
   return (
     <View style={styles.screen}>
+      {/* Contrast checkers do not look into the scroll view for the header's background. */}
+      <View
+        style={[
+          styles.headerBase,
+          { height: insets.top + headerHeight, backgroundColor: colors.heroStart },
+        ]}
+      />
       <View style={[styles.header, { paddingTop: insets.top }]}>
         <Animated.View
           style={[styles.headerBackdrop, { backgroundColor: colors.heroEnd }, backdropStyle]}
@@ -75,6 +82,7 @@ export function HomeLayout({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  headerBase: { position: 'absolute', top: 0, left: spacing.sm, right: spacing.sm },
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   headerBackdrop: {
     ...StyleSheet.absoluteFill,

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import herbImage from '../../assets/images/topics/herb.webp';
 import heartImage from '../../assets/images/topics/sparkling-heart.webp';
 import { getWeekContent, getWeekImages } from '../../content/weeks';
+import { useIsLayoutNarrow } from '../../hooks/useIsLayoutNarrow';
 import { useOpenWeek } from '../../hooks/useOpenWeek';
 import {
   COMPACT_FONT_SCALE_LIMIT,
@@ -20,7 +21,7 @@ import { Illustration } from '../ui/Illustration';
 import { TonalCard } from '../ui/TonalCard';
 
 /** "Recommendations" must fit on one line of the smallest phone. */
-const HEADLINE_FONT_SCALE_LIMIT = 1.08;
+const HEADLINE_FONT_SCALE_LIMIT = 1.25;
 
 /** Home's three summaries of `week`. Each opens its section of Week Detail. */
 export function WeekCards({ week }: { week: number }): ReactElement {
@@ -78,10 +79,11 @@ function WeekCard({
   children,
 }: WeekCardProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsLayoutNarrow();
   return (
     <TonalCard tone={tone} onPress={onPress}>
       <View style={styles.header}>
-        <View style={styles.picture}>{picture}</View>
+        {!isNarrow && <View style={styles.picture}>{picture}</View>}
         <View style={styles.titles}>
           <View style={styles.labelRow}>
             <AppText

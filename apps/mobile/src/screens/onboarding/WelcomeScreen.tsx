@@ -15,6 +15,7 @@ import { GradientFill } from '../../components/ui/GradientFill';
 import { LightStatusBar } from '../../components/ui/LightStatusBar';
 import { clamp } from '../../domain/clamp';
 import { MOON_COUNT } from '../../domain/gestation';
+import { useIsLayoutNarrow } from '../../hooks/useIsLayoutNarrow';
 import type { RootStackParamList } from '../../navigators/routes';
 import { spacing, useTheme } from '../../theme';
 
@@ -31,7 +32,8 @@ export function WelcomeScreen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const imageSize = clamp(height - SURROUNDING_HEIGHT, 140, 270);
+  const isNarrow = useIsLayoutNarrow();
+  const imageSize = clamp(height - SURROUNDING_HEIGHT, 128, 270);
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <LightStatusBar />
@@ -51,10 +53,15 @@ export function WelcomeScreen({
           )}
         </MoonPhaseRing>
         <View style={styles.column}>
-          <AppText role="heading" variant="display" color="onHero" align="center">
+          <AppText
+            role="heading"
+            variant={isNarrow ? 'title' : 'display'}
+            color="onHero"
+            align="center"
+          >
             {t('onboarding.headline')}
           </AppText>
-          <AppText variant="bodyLarge" color="onHeroMuted" align="center">
+          <AppText variant={isNarrow ? 'body' : 'bodyLarge'} color="onHeroMuted" align="center">
             {t('onboarding.introduction')}
           </AppText>
         </View>
@@ -82,5 +89,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.sm },
   brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   column: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  actions: { paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
+  actions: { paddingVertical: spacing.xs, paddingHorizontal: spacing.gutter },
 });
