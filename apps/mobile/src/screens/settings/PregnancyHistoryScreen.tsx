@@ -35,7 +35,7 @@ export function PregnancyHistoryScreen({
       <GroupedList title={t('settings.history.records')}>
         <ListRow
           title={t('settings.history.kicks')}
-          leading={<IconTile icon="foot-print" />}
+          leading={<IconTile icon="history" />}
           onPress={() => navigation.navigate('KickCounter', { pregnancyId })}
         />
         <ListRow
