@@ -12,6 +12,7 @@ import {
   useContext,
   useEffect,
   useEffectEvent,
+  useId,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -47,6 +48,8 @@ export function ModalSheet({
   const insets = useSafeAreaInsets();
   const { backButton } = useServices();
   const registerSheet = useContext(RegisterSheetContext);
+  // The portal lists sheets without keys, so one sheet would otherwise inherit another's state.
+  const sheetId = useId();
   const handleBackPress = useEffectEvent(onClose);
 
   useEffect(() => registerSheet(), [registerSheet]);
@@ -75,6 +78,7 @@ export function ModalSheet({
   return (
     <Portal>
       <View
+        key={sheetId}
         role="dialog"
         aria-modal
         aria-label={label}
