@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -37,6 +37,9 @@ export function DatesScreen(): ReactElement {
   const weightForm = useMeasurementForm('weight', null);
   const heightForm = useMeasurementForm('height', previousPregnancy?.heightCm ?? null);
 
+  // Undo would resume the ended pregnancy while this form starts another.
+  useEffect(() => hideSnackbar(), []);
+
   const date = enteredDates[kind] ?? null;
   const dateError = date === null ? null : validatePregnancyDate(kind, date, currentDate);
   const dates = date === null || dateError ? null : toPregnancyDates(kind, date);
@@ -48,7 +51,6 @@ export function DatesScreen(): ReactElement {
       return;
     }
     haptics.play('success');
-    hideSnackbar();
     dispatch(
       pregnancyStarted({
         ...dates,

@@ -77,6 +77,17 @@ test('ending the pregnancy can be undone', async () => {
   expect(getStoredPregnancy()).toMatchObject({ pregnancyStatus: 'active', endReason: null });
 });
 
+test('the form for a new pregnancy withdraws the Undo of the ending', async () => {
+  await openSettings();
+  await pressButton(/End pregnancy tracking/);
+  await pressButton('I’d rather not say');
+  await pressButton('Settings');
+
+  await pressButton(/Start a new pregnancy/);
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+});
+
 test('a new pregnancy keeps the earlier one', async () => {
   const earlierPregnancy = buildEndedPregnancy(143, 'unspecified');
   await openSettings(earlierPregnancy);

@@ -2,7 +2,6 @@ import { buildPreferences, buildPregnancy, NOW } from '../../../test/builders';
 import { createFakeServices, type FakeServices } from '../../../test/fakes/createFakeServices';
 import { startStore } from '../../../test/startStore';
 import { preferencesChanged } from '../preferencesSlice';
-import { WRITE_RETRY_DELAY_MS } from './createPersistence';
 import {
   acknowledgeCorruption,
   deleteStoredRecords,
@@ -10,6 +9,7 @@ import {
   saveStoredData,
 } from './storageThunks';
 
+const WRITE_RETRY_DELAY_MS = 5_000;
 const PREFERENCES_KEY = 'tenmoons.preferences';
 const pregnancy = buildPregnancy(143);
 const switchToStones = preferencesChanged({ unitSystem: 'stones' });

@@ -8,7 +8,7 @@ import { readCollections } from './readCollections';
 import { getCorruptCopyKey, getStorageKey, serializeCollection } from './storageFormat';
 import { selectIsCollectionLoaded, writeFinished } from './storageStatusSlice';
 
-export const WRITE_RETRY_DELAY_MS = 5_000;
+const WRITE_RETRY_DELAY_MS = 5_000;
 
 export interface Persistence {
   /** Reads every collection that has not loaded yet: all at launch, the failed ones on a retry. */
