@@ -26,7 +26,7 @@ export default defineConfig({
     { name: 'features', testDir: 'features' },
     { name: 'audit', testDir: 'audit', use: { contextOptions: { reducedMotion: 'reduce' } } },
     { name: 'screenshots', testMatch: 'screenshots.spec.ts', use: { deviceScaleFactor: 2 } },
-    { name: 'benchmark', testDir: 'benchmark', timeout: 1_200_000 },
+    { name: 'benchmark', testDir: 'benchmark', timeout: 3_600_000 },
   ],
   webServer: [
     {

@@ -9,7 +9,7 @@ icon_font=../../node_modules/@react-native-vector-icons/material-design-icons/fo
 
 # Prints the total size in bytes of the image and font files under the given paths.
 count_asset_bytes() {
-  find "$@" -type f \( -name '*.webp' -o -name '*.png' -o -name '*.ttf' \) -exec cat {} + | wc -c
+  find "$@" -type f \( -name '*.webp' -o -name '*.png' -o -name '*.jpg' -o -name '*.ttf' \) -exec cat {} + | wc -c
 }
 
 rm -rf "$output_directory"
@@ -21,7 +21,8 @@ for platform in android ios; do
 
   native_assets=(android/app/src)
   if [ "$platform" = ios ]; then
-    native_assets=(ios/Tenmoons*/)
+    # The widget extension has its own copy of the fonts.
+    native_assets=(ios/Tenmoons*/ src/assets/fonts)
   fi
   asset_bytes=$(count_asset_bytes "$output_directory/$platform" "${native_assets[@]}" src/assets/fonts "$icon_font")
   echo "$platform: bundle $(wc -c <"$bundle") bytes, images and fonts $asset_bytes bytes"
